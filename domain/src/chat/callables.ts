@@ -1,0 +1,15 @@
+import * as v from 'valibot';
+import { defineContract, idSchema } from '../common';
+
+export const chatCallables = {
+  getOrCreateConversation: defineContract<{ conversationId: string }>()(
+    v.variant('contextType', [
+      v.strictObject({ contextType: v.literal('none'), recipientId: idSchema }),
+      v.strictObject({ contextType: v.picklist(['listing']), contextId: idSchema }),
+    ]),
+  ),
+  /** `messageId` is the newest message on screen: one that arrives later stays unread. */
+  markConversationRead: defineContract()(
+    v.strictObject({ conversationId: idSchema, messageId: idSchema }),
+  ),
+};

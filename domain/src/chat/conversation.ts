@@ -1,0 +1,40 @@
+import type { Message } from './message';
+
+/** Counting stops here, which bounds the cost of a count; the app shows "99+". */
+export const MAX_UNREAD_COUNT = 100;
+
+export type ConversationContextType = 'none' | 'listing' | 'item';
+
+/** A copy of the listing or item, so that the chat header outlives it. */
+export type ConversationContext = { title: string; photo: string | null; priceCents: number };
+
+export type Conversation = {
+  id: string;
+  memberIds: [string, string];
+  /** The members whose Chats list shows it: only its creator until the first message. */
+  visibleToIds: string[];
+  contextType: ConversationContextType;
+  contextId: string | null;
+  context: ConversationContext | null;
+  lastMessage: Pick<Message, 'id' | 'senderId' | 'type' | 'text'> | null;
+  lastMessageAt: number;
+  lastReadAt: Record<string, number>;
+  unread: Record<string, number>;
+  /** The members whose `unread` is above 0, for the tab badge's query. */
+  unreadByIds: string[];
+};
+
+export type ConversationIdentity = Pick<Conversation, 'memberIds' | 'contextType' | 'contextId'>;
+
+/** One conversation exists per pair and context, whoever starts it. */
+export function buildConversationId(identity: ConversationIdentity): string {
+  const { memberIds, contextType, contextId } = identity;
+  return [...[...memberIds].sort(), contextType, ...(contextId ? [contextId] : [])].join('_');
+}
+
+export function getOtherMemberId(
+  { memberIds }: Pick<Conversation, 'memberIds'>,
+  userId: string,
+): string {
+  return memberIds[0] === userId ? memberIds[1] : memberIds[0];
+}

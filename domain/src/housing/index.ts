@@ -1,0 +1,4 @@
+export * from './areas';
+export * from './filters';
+export * from './listing';
+export * from './listingForm';

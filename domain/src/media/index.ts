@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './mediaKey';
+export * from './mediaStore';
+export * from './photos';

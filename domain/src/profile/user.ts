@@ -1,0 +1,44 @@
+import type { City, Locale } from '../common';
+
+export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
+
+/** `users/{uid}`, readable by its owner only. A deleted user's document has only `status`. */
+export type User = {
+  id: string;
+  authId: string;
+  email: string;
+  displayName: string;
+  avatarUrl: string | null;
+  city: City;
+  universityId: string | null;
+  verified: boolean;
+  verifiedEmail: string | null;
+  role: 'student' | 'moderator';
+  status: 'active' | 'suspended' | 'deleted';
+  blockedIds: string[];
+  blockedByIds: string[];
+  locale: Locale;
+  createdAt: number;
+};
+
+/** `profiles/{uid}`: the part of a user that other users can read. */
+export type Profile = Pick<
+  User,
+  'id' | 'displayName' | 'avatarUrl' | 'universityId' | 'verified' | 'createdAt'
+>;
+
+export type University = {
+  id: string;
+  name: string;
+  shortName: string;
+  city: City;
+  emailDomains: string[];
+};
+
+/** True when either user has blocked the other. */
+export function hasBlockWith(
+  user: Pick<User, 'blockedIds' | 'blockedByIds'>,
+  otherUserId: string,
+): boolean {
+  return user.blockedIds.includes(otherUserId) || user.blockedByIds.includes(otherUserId);
+}

@@ -1,0 +1,95 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { buildUser } from '../../dev/seed/accounts';
+import { buildMessageDocument } from '../../dev/seed/builders/conversation';
+import { isAllowed, setUpRules } from './support/rulesHarness';
+
+const CONVERSATION_PATH = 'conversations/thread';
+const MESSAGE_PATH = `${CONVERSATION_PATH}/messages/first`;
+
+const { getDatabase, listAllowedCallers, seedDocuments } = setUpRules(() => ({
+  'users/recipient': buildUser({ id: 'recipient' }),
+  [CONVERSATION_PATH]: {
+    memberIds: ['owner', 'recipient'],
+    visibleToIds: ['owner'],
+    unreadByIds: [],
+  },
+  [MESSAGE_PATH]: buildMessageDocument('thread', 'first', 'owner', 'Hello'),
+}));
+
+function createMessage(db, senderId, fields = {}) {
+  return setDoc(doc(db, CONVERSATION_PATH, 'messages/second'), {
+    ...buildMessageDocument('thread', 'second', senderId, 'Hello again'),
+    createdAt: serverTimestamp(),
+    ...fields,
+  });
+}
+
+const listConversations = (field) => (db) =>
+  getDocs(query(collection(db, 'conversations'), where(field, 'array-contains', 'owner')));
+
+test.each([
+  ['gets the conversation', (db) => getDoc(doc(db, CONVERSATION_PATH))],
+  ['lists their conversations', listConversations('visibleToIds')],
+  ['lists their unread conversations', listConversations('unreadByIds')],
+  ['gets a message', (db) => getDoc(doc(db, MESSAGE_PATH))],
+  ['lists messages', (db) => getDocs(collection(db, CONVERSATION_PATH, 'messages'))],
+  ['creates a message', (db, id) => createMessage(db, id, { text: 'a'.repeat(4000) })],
+])('only an active member %s', async (_name, operation) => {
+  expect(await listAllowedCallers(operation)).toEqual(['owner']);
+});
+
+test.each([
+  ['lists all conversations', (db) => getDocs(collection(db, 'conversations'))],
+  [
+    'creates a conversation',
+    (db, id) => setDoc(doc(db, 'conversations/new'), { memberIds: [id, 'recipient'] }),
+  ],
+  [
+    'updates a conversation',
+    (db) => updateDoc(doc(db, CONVERSATION_PATH), { unread: { owner: 0 } }),
+  ],
+  ['deletes a conversation', (db) => deleteDoc(doc(db, CONVERSATION_PATH))],
+  ['edits a message', (db) => updateDoc(doc(db, MESSAGE_PATH), { text: 'Edited' })],
+  ['deletes a message', (db) => deleteDoc(doc(db, MESSAGE_PATH))],
+])('no client %s', async (_name, operation) => {
+  expect(await listAllowedCallers(operation)).toEqual([]);
+});
+
+test.each([
+  ['a forged sender', { senderId: 'recipient' }],
+  ['another clientId', { clientId: 'other' }],
+  ['another conversationId', { conversationId: 'other' }],
+  ['blank text', { text: '  ' }],
+  ['text over the limit', { text: 'a'.repeat(4001) }],
+  ['a client timestamp', { createdAt: new Date(0) }],
+  ['an unknown field', { isPinned: true }],
+])('denies a message with %s', async (_name, fields) => {
+  expect(await isAllowed(createMessage(getDatabase('owner'), 'owner', fields))).toBe(false);
+});
+
+test.each([
+  [
+    'has blocked the sender',
+    { 'users/owner': buildUser({ id: 'owner', blockedByIds: ['recipient'] }) },
+  ],
+  [
+    'is blocked by the sender',
+    { 'users/owner': buildUser({ id: 'owner', blockedIds: ['recipient'] }) },
+  ],
+  ['is deleted', { 'users/recipient': { status: 'deleted' } }],
+])('the thread is read-only when the recipient %s', async (_name, documents) => {
+  await seedDocuments(documents);
+  expect(await isAllowed(createMessage(getDatabase('owner'), 'owner'))).toBe(false);
+  expect(await isAllowed(getDoc(doc(getDatabase('owner'), MESSAGE_PATH)))).toBe(true);
+});

@@ -1,0 +1,3 @@
+import { writeFirestoreConfiguration } from './writeConfiguration';
+
+writeFirestoreConfiguration();

@@ -1,0 +1,49 @@
+match /housingListings/{listingId} {
+  function getEditableKeys() {
+    return ['type', 'title', 'description', 'priceMonthly', 'deposit', 'billsIncluded',
+      'furnished', 'city', 'area', 'availableFrom', 'availableTo', 'effectiveAvailableTo',
+      'photos', 'status', 'updatedAt'];
+  }
+
+  function hasValidDates(listing) {
+    return isCalendarDate(listing.availableFrom) && (listing.availableTo == null
+      ? listing.type != 'takeover' && listing.effectiveAvailableTo == '9999-12-31'
+      : isCalendarDate(listing.availableTo) && listing.availableTo > listing.availableFrom
+        && listing.effectiveAvailableTo == listing.availableTo);
+  }
+
+  function isValidListing(listing) {
+    return listing.type in ['room', 'flat', 'takeover']
+      && isText(listing.title, 5, 80)
+      && isText(listing.description, 0, 2000)
+      && isInteger(listing.priceMonthly, 50, 3000)
+      && (listing.deposit == null || isInteger(listing.deposit, 0, 20000))
+      && listing.billsIncluded is bool
+      && listing.furnished is bool
+      && listing.area in getAreaIdsByCity()[listing.city]
+      && hasValidDates(listing)
+      && isPhotoList(listing.photos, 1, 8, 'public/' + request.auth.uid)
+      && listing.updatedAt == request.time;
+  }
+
+  function isOwnListing() {
+    return isSelf(resource.data.ownerId) && resource.data.status in ['active', 'taken', 'hidden'];
+  }
+
+  // The editor's transaction reads a new listing's id before it writes.
+  allow get: if isActive() && (resource == null || isOwnListing()
+    || (resource.data.status in ['active', 'taken'] && !hasBlockWith(resource.data.ownerId)));
+  allow list: if isActive() && (resource.data.status == 'active' || isOwnListing());
+
+  allow create: if isActive() && isClientId(listingId)
+    && hasExactKeys(request.resource.data, getEditableKeys().concat(['ownerId', 'createdAt']))
+    && isSelf(request.resource.data.ownerId)
+    && request.resource.data.status == 'active'
+    && request.resource.data.createdAt == request.time
+    && isValidListing(request.resource.data);
+
+  allow update: if isActive() && isOwnListing() && (request.resource.data.status == 'deleted'
+    ? changesOnly(['status', 'updatedAt']) && request.resource.data.updatedAt == request.time
+    : resource.data.status != 'hidden' && request.resource.data.status in ['active', 'taken']
+      && changesOnly(getEditableKeys()) && isValidListing(request.resource.data));
+}

@@ -1,0 +1,1 @@
+export { requestSignInCode, verifySignInCode } from './signIn';

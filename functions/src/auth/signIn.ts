@@ -1,0 +1,35 @@
+import { toRecordOrNull } from '@cortile/domain';
+import { definePublicCallable } from '../common/defineCallable';
+import { consumeRateLimit } from '../common/rateLimit';
+import type { Services } from '../common/services';
+import { getEmailIndexReference, type EmailIndexEntry } from './emailIndex';
+import { consumeCode, sendCode } from './verificationCodes';
+
+function getOrCreateUserId(services: Services, email: string): Promise<string> {
+  const reference = getEmailIndexReference(services, 'signIn', email);
+  return services.db.runTransaction(async (transaction) => {
+    const entry = toRecordOrNull<EmailIndexEntry>(await transaction.get(reference));
+    if (entry) return entry.userId;
+    const userId = services.db.collection('users').doc().id;
+    transaction.create(reference, { purpose: 'signIn', email, userId });
+    return userId;
+  });
+}
+
+/** Never reads the account, so neither the reply nor its timing reveals whether one exists. */
+export const requestSignInCode = definePublicCallable(
+  'requestSignInCode',
+  async (services, { email, locale }, { ipAddress }) => {
+    await consumeRateLimit(services, 'codesPerIpAddress', ipAddress, 'too_many');
+    await sendCode(services, { purpose: 'signIn', email, userId: null }, locale);
+  },
+);
+
+export const verifySignInCode = definePublicCallable(
+  'verifySignInCode',
+  async (services, { email, code }) => {
+    await consumeCode(services, { purpose: 'signIn', email, userId: null }, code);
+    const userId = await getOrCreateUserId(services, email);
+    return { token: await services.auth.createCustomToken(userId) };
+  },
+);

@@ -1,0 +1,3 @@
+export { getOrCreateConversation } from './getOrCreateConversation';
+export { markConversationRead } from './markConversationRead';
+export { onMessageCreated } from './onMessageCreated';

@@ -1,0 +1,25 @@
+import * as auth from './auth';
+import * as chat from './chat';
+import { createServices, type Dependencies, type Services } from './common/services';
+import * as housing from './housing';
+import * as maintenance from './maintenance';
+import * as media from './media';
+import * as profile from './profile';
+
+const definitions = { ...auth, ...chat, ...housing, ...maintenance, ...media, ...profile };
+
+export type CloudFunctions = {
+  [Name in keyof typeof definitions]: ReturnType<(typeof definitions)[Name]>;
+};
+
+/** `createDependencies` runs on the first invocation, because secrets are absent during a deploy. */
+export function createFunctions(createDependencies: () => Dependencies): CloudFunctions {
+  let services: Services | undefined;
+  const getServices = () => (services ??= createServices(createDependencies()));
+  return Object.fromEntries(
+    Object.entries(definitions).map(([name, createFunction]) => [
+      name,
+      createFunction(getServices),
+    ]),
+  ) as CloudFunctions;
+}

@@ -1,0 +1,1 @@
+export { onListingWritten } from './onListingWritten';

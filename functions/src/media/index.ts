@@ -1,0 +1,1 @@
+export { createMediaUpload, deleteMedia, getMediaDownloadUrls } from './mediaCallables';

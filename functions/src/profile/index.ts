@@ -1,0 +1,2 @@
+export { onUserWritten } from './onUserWritten';
+export { saveProfile } from './saveProfile';

@@ -1,0 +1,1 @@
+export { SignInGuard as default } from '../../src/screens/shell/SignInGuard';

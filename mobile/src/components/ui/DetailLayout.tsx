@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADII } from '../../styles/theme';
+import { useStyles } from '../../styles/ui/DetailLayout.styles';
+import { Gallery } from '../media/Gallery';
+import { BackButton } from './BackButton';
+import { Row } from './Flex';
+import { OfflineBanner } from './OfflineBanner';
+import { Screen } from './Screen';
+
+type Props = Readonly<{
+  photos: readonly string[];
+  actions: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}>;
+
+/** A gallery with floating buttons, and the record's details beneath it. */
+export function DetailLayout({ photos, actions, footer, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Screen footer={footer}>
+      <View style={styles.statusBar} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Gallery photos={photos} bottomInset={RADII.sheet} />
+        <View style={styles.body}>
+          <OfflineBanner />
+          {children}
+        </View>
+      </ScrollView>
+      <Row justify="space-between" style={styles.toolbar}>
+        <BackButton />
+        <Row gap={8}>{actions}</Row>
+      </Row>
+    </Screen>
+  );
+}

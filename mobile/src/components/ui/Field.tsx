@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+
+export type FieldProps = Readonly<{ label: string; hint?: string; error?: string }>;
+
+type Props = FieldProps & Readonly<{ counter?: string; children: ReactNode }>;
+
+/** The label above a control, and its error or hint below. */
+export function Field({ label, hint, error, counter, children }: Props) {
+  return (
+    <Column gap={4}>
+      <Row gap={8}>
+        <AppText variant="label" color="textMuted" grow>
+          {label}
+        </AppText>
+        {!!counter && (
+          <AppText variant="caption" color="textMuted">
+            {counter}
+          </AppText>
+        )}
+      </Row>
+      {children}
+      {!!error && (
+        <AppText role="alert" variant="detail" color="error">
+          {error}
+        </AppText>
+      )}
+      {!error && !!hint && (
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { Row } from './Flex';
+import { HeaderBar } from './HeaderBar';
+
+type Props = Readonly<{ title: string; actions?: ReactNode; isWide?: boolean }>;
+
+export function ScreenHeader({ title, actions, isWide }: Props) {
+  return (
+    <HeaderBar isWide={isWide}>
+      <Row gap={12}>
+        <BackButton />
+        <AppText role="heading" variant="heading" numberOfLines={2} grow>
+          {title}
+        </AppText>
+        {actions}
+      </Row>
+    </HeaderBar>
+  );
+}

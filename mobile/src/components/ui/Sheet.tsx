@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTheme } from '../../styles/theme';
+import { useStyles } from '../../styles/ui/Sheet.styles';
+import { AppText } from './AppText';
+import { InputComponentContext, type BaseInputProps } from './BaseInput';
+import { Row } from './Flex';
+import { IconButton } from './IconButton';
+import { ToneScope } from './ThemeProvider';
+
+type Props = Readonly<{
+  title: string;
+  onClose: () => void;
+  /** A fixed height, for content whose length changes as the user types. */
+  isTall?: boolean;
+  children: ReactNode;
+}>;
+
+const ANIMATION = { duration: 200 };
+const MAX_HEIGHT_RATIO = 0.9;
+const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
+
+// BottomSheetTextInput throws on blur in a browser.
+const SheetInput = (
+  Platform.OS === 'web' ? TextInput : BottomSheetTextInput
+) as ComponentType<BaseInputProps>;
+
+// The library's own handle and background announce themselves as sliders.
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** Open while mounted. The modal traps focus, and closes on Escape and on Android's back button. */
+export function Sheet({ title, onClose, isTall, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { insets } = useTheme();
+  const { height } = useWindowDimensions();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enablePanDownToClose
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+          topInset={insets.top}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <ToneScope tone="primary">
+              <Row gap={8}>
+                <AppText role="heading" variant="heading" grow>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+              <InputComponentContext value={SheetInput}>{children}</InputComponentContext>
+            </ToneScope>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,29 @@
+import { DAY_MS, MINUTE_MS, type Profile } from '@cortile/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { fetchProfile, fetchUniversities } from '../../services/profile/profileService';
+import { useCurrentUser } from './useCurrentUser';
+
+/** Undefined while loading, and null for a deleted user. Rows with one author share one read. */
+export function useProfile(userId: string): Profile | null | undefined {
+  const currentUser = useCurrentUser();
+  const isSelf = userId === currentUser.id;
+  const { data } = useQuery({
+    queryKey: ['profile', userId],
+    queryFn: isSelf ? skipToken : () => fetchProfile(userId),
+    staleTime: 10 * MINUTE_MS,
+  });
+  return isSelf ? currentUser : data;
+}
+
+export function useUniversities() {
+  return useQuery({
+    queryKey: ['universities'],
+    queryFn: fetchUniversities,
+    staleTime: DAY_MS,
+    meta: { isPinned: true },
+  });
+}
+
+export function useUniversity(universityId: string | null | undefined) {
+  return useUniversities().data?.find((university) => university.id === universityId);
+}

@@ -1,0 +1,32 @@
+export const media = {
+  photos: 'Photos',
+  photosHint_one: 'Tap the photo to remove it.',
+  photosHint_other: 'Tap a photo to move or remove it.',
+  fromLibrary: 'Choose from library',
+  takePhoto: 'Take a photo',
+  photoPosition: 'Photo {{position}} of {{total}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  cover: 'Cover',
+  makeCover: 'Make it the cover',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  removePhoto: 'Remove photo',
+  uploading: 'Uploading',
+  retryUpload: 'Retry upload',
+  photosSkipped_one: '{{count}} photo was over the limit and was left out.',
+  photosSkipped_other: '{{count}} photos were over the limit and were left out.',
+  permission: {
+    title: 'Permission needed',
+    camera: 'Cortile needs the camera to take a photo or video. You can allow it in your settings.',
+    library:
+      'Cortile needs your photo library so that you can choose what to share. You can allow it in your settings.',
+    microphone: 'Cortile needs the microphone to record sound. You can allow it in your settings.',
+    openSettings: 'Open settings',
+  },
+  validation: {
+    photoRequired: 'Add at least one photo.',
+    tooManyPhotos: 'Use at most {{max}} photos.',
+    uploadsIncomplete: 'The photos haven’t finished uploading.',
+  },
+};

@@ -1,0 +1,28 @@
+export const profile = {
+  setupTitle: 'Set up your profile',
+  setupMessage: 'Other students see your name and photo, never your email.',
+  edit: 'Edit profile',
+  displayName: 'Display name',
+  university: 'University',
+  notEnrolled: 'Not enrolled yet',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  changeUniversity: 'Change university',
+  changeUniversityTitle: 'You will lose your tick',
+  changeUniversityMessage:
+    'The tick belongs to your current university. You can verify an address of the new one afterwards.',
+  verified: 'Verified university email',
+  notVerified: 'Not verified',
+  joined: 'joined {{date}}',
+  deletedUser: 'Deleted user',
+  listings: 'Listings',
+  settings: 'Settings',
+  language: 'Language',
+  appearance: 'Appearance',
+  followDevice: 'System',
+  light: 'Light',
+  dark: 'Dark',
+  validation: {
+    universityRequired: 'Choose your university, or “Not enrolled yet”.',
+  },
+};

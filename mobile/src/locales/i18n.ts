@@ -1,0 +1,14 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+import { it } from './it';
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en }, it: { translation: it } },
+  initAsync: false,
+  // Values are rendered as text nodes, never as HTML.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,94 @@
+import { countHousingFilters, EMPTY_HOUSING_FILTERS, type HousingFilters } from '@cortile/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaPickerSheet } from '../../components/housing/AreaPickerSheet';
+import { HousingFilterSheet } from '../../components/housing/HousingFilterSheet';
+import { HousingToolbar } from '../../components/housing/HousingToolbar';
+import { LISTING_CARD_HEIGHT, renderListingCard } from '../../components/housing/ListingCard';
+import { AddButton } from '../../components/ui/AddButton';
+import { CitySwitch } from '../../components/ui/CitySwitch';
+import { Row } from '../../components/ui/Flex';
+import { IconButton } from '../../components/ui/IconButton';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { SearchButton } from '../../components/ui/SearchBar';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useHousingSearch } from '../../hooks/housing/useHousingSearch';
+import { useListings } from '../../hooks/housing/useListings';
+import { setHousingCity, updateHousingFilters } from '../../stores/housing/housingSearchStore';
+import { getAreaName } from '../../utils/housing/listingText';
+
+export function HousingScreen() {
+  const { t } = useTranslation();
+  const search = useHousingSearch();
+  const listings = useListings(search);
+  const [openSheet, setOpenSheet] = useState<'areas' | 'filters' | null>(null);
+  const { city, filters } = search;
+  const filterCount = countHousingFilters(filters);
+  const clearAction = {
+    label: t('common.clearFilters'),
+    onPress: () => updateHousingFilters(EMPTY_HOUSING_FILTERS),
+  };
+
+  function handleApply(changes: Partial<HousingFilters>) {
+    setOpenSheet(null);
+    updateHousingFilters(changes);
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('tabs.housing')}
+          actions={<CitySwitch city={city} onChange={setHousingCity} />}
+          isWide
+        >
+          <Row gap={8}>
+            <SearchButton
+              placeholder={t('housing.searchArea')}
+              value={filters.areaIds.map(getAreaName).join(', ')}
+              onPress={() => setOpenSheet('areas')}
+            />
+            <IconButton
+              icon="options-outline"
+              label={t('common.filters')}
+              badgeCount={filterCount}
+              onPress={() => setOpenSheet('filters')}
+            />
+          </Row>
+        </TabHeader>
+      }
+    >
+      <HousingToolbar search={search} />
+      <PagedList
+        key={JSON.stringify(search)}
+        list={listings}
+        renderRow={renderListingCard}
+        rowHeight={LISTING_CARD_HEIGHT}
+        gridColumnCount={1}
+        emptyState={{
+          icon: 'home-outline',
+          title: t('housing.emptyTitle'),
+          message: t(filterCount > 0 ? 'housing.emptyFilteredMessage' : 'housing.emptyMessage'),
+          action: filterCount > 0 ? clearAction : undefined,
+        }}
+      />
+      <AddButton label={t('housing.post')} onPress={() => router.push('/listings/new')} />
+      {openSheet === 'areas' && (
+        <AreaPickerSheet
+          city={city}
+          initialAreaIds={filters.areaIds}
+          onClose={(areaIds) => handleApply({ areaIds })}
+        />
+      )}
+      {openSheet === 'filters' && (
+        <HousingFilterSheet
+          search={search}
+          onApply={handleApply}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Listing } from '@cortile/domain';
+import { useTranslation } from 'react-i18next';
+import { ListingFacts } from '../../components/housing/ListingFacts';
+import { ListingOwnerActions } from '../../components/housing/ListingOwnerActions';
+import { RentLine } from '../../components/housing/RentLine';
+import { UserCard } from '../../components/profile/UserCard';
+import { AppText } from '../../components/ui/AppText';
+import { DetailLayout } from '../../components/ui/DetailLayout';
+import { Column, Row } from '../../components/ui/Flex';
+import { Icon } from '../../components/ui/Icon';
+import { MenuButton } from '../../components/ui/MenuButton';
+import { Notice } from '../../components/ui/Notice';
+import { RecordFallback } from '../../components/ui/RecordFallback';
+import { SubmitButton } from '../../components/ui/SubmitButton';
+import { useUserId } from '../../hooks/auth/useUserId';
+import { useOpenConversation } from '../../hooks/chat/useConversations';
+import { useListing } from '../../hooks/housing/useListings';
+import { useRouteId } from '../../hooks/useRouteId';
+import { useShareActions } from '../../hooks/useShareActions';
+import { getAreaName } from '../../utils/housing/listingText';
+
+function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
+  const { t } = useTranslation();
+  const isOwner = listing.ownerId === useUserId();
+  const shareActions = useShareActions(`/listings/${listing.id}`, listing.title);
+  const { openConversation, isOpening } = useOpenConversation();
+
+  // The safety banner is in the footer, so that no scroll position hides it.
+  const footer = (
+    <>
+      <Notice
+        icon="shield-checkmark"
+        title={t('housing.safetyTitle')}
+        message={t('housing.safetyMessage')}
+      />
+      {isOwner ? (
+        <ListingOwnerActions listing={listing} />
+      ) : (
+        <SubmitButton
+          icon="chatbubble"
+          label={t('housing.messagePoster')}
+          isLoading={isOpening}
+          onPress={() => openConversation({ contextType: 'listing', contextId: listing.id })}
+        />
+      )}
+    </>
+  );
+  return (
+    <DetailLayout
+      photos={listing.photos}
+      actions={<MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />}
+      footer={footer}
+    >
+      {listing.status !== 'active' && (
+        <Notice
+          variant="neutral"
+          icon="information-circle"
+          title={t(`housing.statusNotices.${listing.status}`)}
+        />
+      )}
+      <Column gap={4}>
+        <RentLine listing={listing} variant="title" />
+        <AppText role="heading" variant="heading">
+          {listing.title}
+        </AppText>
+        <Row gap={4}>
+          <Icon name="location-outline" size={16} color="textMuted" />
+          <AppText color="textMuted">
+            {t(`housing.types.${listing.type}`)} · {getAreaName(listing.area)},{' '}
+            {t(`cities.${listing.city}`)}
+          </AppText>
+        </Row>
+      </Column>
+      <ListingFacts listing={listing} />
+      {listing.description !== '' && <AppText selectable>{listing.description}</AppText>}
+      <UserCard userId={listing.ownerId} />
+    </DetailLayout>
+  );
+}
+
+export function ListingDetailScreen() {
+  const { t } = useTranslation();
+  const query = useListing(useRouteId());
+  if (!query.data)
+    return (
+      <RecordFallback query={query} title={t('housing.listing')} goneTitle={t('housing.gone')} />
+    );
+  return <ListingDetail listing={query.data} />;
+}

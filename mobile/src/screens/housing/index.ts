@@ -1,0 +1,4 @@
+export { EditListingScreen } from './EditListingScreen';
+export { HousingScreen } from './HousingScreen';
+export { ListingDetailScreen } from './ListingDetailScreen';
+export { NewListingScreen } from './NewListingScreen';

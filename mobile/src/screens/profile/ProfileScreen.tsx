@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { OwnerListingList } from '../../components/housing/OwnerListingList';
+import { UserSummary } from '../../components/profile/UserSummary';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useUserId } from '../../hooks/auth/useUserId';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const actions = (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('profile.edit')}
+        onPress={() => router.push('/settings/profile')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('profile.settings')}
+        onPress={() => router.push('/settings')}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('tabs.profile')} actions={actions} isWide>
+          <UserSummary userId={userId} isLarge />
+        </TabHeader>
+      }
+    >
+      <OwnerListingList
+        ownerId={userId}
+        header={<AppText variant="heading">{t('profile.listings')}</AppText>}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { PreferenceFields } from '../../components/profile/PreferenceFields';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useCurrentUser } from '../../hooks/profile/useCurrentUser';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const handleSignOut = useSignOut();
+  return (
+    <Screen isScrollable header={<ScreenHeader title={t('profile.settings')} />}>
+      <Card>
+        <ListRow
+          icon="person-outline"
+          label={t('profile.edit')}
+          description={user.email}
+          onPress={() => router.push('/settings/profile')}
+        />
+      </Card>
+      <PreferenceFields />
+      <Card>
+        <ListRow
+          icon="log-out-outline"
+          label={t('auth.signOut')}
+          trailingIcon={null}
+          onPress={handleSignOut}
+        />
+      </Card>
+    </Screen>
+  );
+}

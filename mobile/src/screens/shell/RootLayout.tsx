@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { ThemeProvider } from '../../components/ui/ThemeProvider';
+import { ToastHost } from '../../components/ui/ToastHost';
+import { useAppStartup } from '../../hooks/useAppStartup';
+import { useColorSchemePreference } from '../../hooks/usePreferences';
+
+export function RootLayout() {
+  const isReady = useAppStartup();
+  const colorScheme = useColorSchemePreference();
+  if (!isReady) return null;
+  return (
+    <ThemeProvider colorScheme={colorScheme}>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }} />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import type { CallableRequest, Conversation } from '@cortile/domain';
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import { callFunction } from '../firebase/callFunction';
+import { getCollectionReference, getDocumentReference } from '../firebase/firestore';
+import { observeRecord, observeRecords } from '../firebase/queries';
+
+/** The tab badge shows "9+" from here on. */
+const MAX_UNREAD_CONVERSATIONS = 10;
+
+export function observeConversations(userId: string, maxCount: number) {
+  return observeRecords<Conversation>(
+    query(
+      getCollectionReference('conversations'),
+      where('visibleToIds', 'array-contains', userId),
+      orderBy('lastMessageAt', 'desc'),
+      limit(maxCount),
+    ),
+  );
+}
+
+export function observeUnreadConversations(userId: string) {
+  return observeRecords<Conversation>(
+    query(
+      getCollectionReference('conversations'),
+      where('unreadByIds', 'array-contains', userId),
+      limit(MAX_UNREAD_CONVERSATIONS),
+    ),
+  );
+}
+
+export function observeConversation(conversationId: string) {
+  return observeRecord<Conversation>(getDocumentReference('conversations', conversationId));
+}
+
+export async function getOrCreateConversation(target: CallableRequest<'getOrCreateConversation'>) {
+  return (await callFunction('getOrCreateConversation', target)).conversationId;
+}
+
+export async function markConversationRead(conversationId: string, messageId: string) {
+  await callFunction('markConversationRead', { conversationId, messageId });
+}

@@ -1,0 +1,33 @@
+import { AppError, type MediaFile } from '@cortile/domain';
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Files are addressed by name: picker URIs do not survive a restart, and on iOS the path of the
+// document directory changes with each app update.
+function getDirectory(): Directory {
+  return new Directory(Paths.document, 'attachments');
+}
+
+function deleteEntry(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+  return Promise.resolve();
+}
+
+export async function saveLocalFile(name: string, sourceUri: string): Promise<void> {
+  getDirectory().create({ idempotent: true });
+  await new File(sourceUri).copy(new File(getDirectory(), name));
+}
+
+export function openLocalFile(name: string): Promise<MediaFile> {
+  const file = new File(getDirectory(), name);
+  return file.exists
+    ? Promise.resolve({ uri: file.uri, size: file.size })
+    : Promise.reject(new AppError('unreadable_file', `Local file ${name} is missing.`));
+}
+
+export function deleteLocalFile(name: string): Promise<void> {
+  return deleteEntry(new File(getDirectory(), name));
+}
+
+export function clearLocalFiles(): Promise<void> {
+  return deleteEntry(getDirectory());
+}

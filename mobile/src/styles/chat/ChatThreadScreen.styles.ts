@@ -1,0 +1,7 @@
+import { createStyles } from '../createStyles';
+import { COLUMN } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  thread: { ...COLUMN, flex: 1 },
+  messages: { paddingVertical: 8 },
+}));

@@ -1,0 +1,13 @@
+import { createStyles } from '../createStyles';
+import { CENTERED, RADII } from '../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  container: { ...CENTERED, flexGrow: 1, alignSelf: 'center', maxWidth: 400, gap: 12, padding: 24 },
+  icon: {
+    ...CENTERED,
+    width: 80,
+    height: 80,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,36 @@
+import { getChromiumOptions } from '../backend/chromium';
+import { ports } from '../backend/environment';
+import { assertPrerequisites } from '../backend/prerequisites';
+import { runCommand, runProcess } from '../backend/processes';
+import { startBackend } from '../backend/startBackend';
+import { exportWebBuild, serveWebBuild, WEB_BUILD_DIRECTORY } from '../backend/webBuild';
+
+// Usage: test.ts <suite>[,<suite>…] [arguments for the test runner]
+const [suiteList = '', ...runnerArgs] = process.argv.slice(2);
+const suites = suiteList.split(',');
+const jestProjects = suites.filter((suite) => suite !== 'e2e');
+const hasEndToEnd = suites.includes('e2e');
+
+runCommand(async () => {
+  if (hasEndToEnd) getChromiumOptions();
+  if (suites.some((suite) => suite !== 'unit')) {
+    await assertPrerequisites();
+    await Promise.all([
+      startBackend({ withFunctions: hasEndToEnd }),
+      hasEndToEnd && exportWebBuild(),
+    ]);
+  }
+
+  // With several suites, a file filter may match in only one of them.
+  const allowsEmptySuite = suites.length > 1 && runnerArgs.length > 0;
+  for (const project of jestProjects) {
+    const flags = allowsEmptySuite ? ['--passWithNoTests'] : [];
+    const projects = project === 'unit' ? ['unit', 'ios', 'android'] : [project];
+    await runProcess('jest', [...runnerArgs, ...flags, '--selectProjects', ...projects]);
+  }
+  if (hasEndToEnd) {
+    const flags = allowsEmptySuite ? ['--pass-with-no-tests'] : [];
+    await serveWebBuild(WEB_BUILD_DIRECTORY, ports.app);
+    await runProcess('playwright', ['test', '--config', 'e2e', ...flags, ...runnerArgs]);
+  }
+});

@@ -1,0 +1,1 @@
+export const DEV_HMAC_SECRET = 'development-only-hmac-secret';

@@ -1,0 +1,41 @@
+import { MINUTE_MS, type CallableInput } from '@cortile/domain';
+import { fetchConversationTarget } from '@cortile/functions/src/chat/conversationTarget';
+import { ensureConversation } from '@cortile/functions/src/chat/ensureConversation';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export function buildMessageDocument(
+  conversationId: string,
+  clientId: string,
+  senderId: string,
+  text: string,
+  createdAt = Date.now(),
+) {
+  return { clientId, conversationId, senderId, type: 'text', text, createdAt: new Date(createdAt) };
+}
+
+/** Starts a conversation as `creatorId` would, with one message a minute up to now. */
+export async function createConversation(
+  db: Firestore,
+  creatorId: string,
+  input: CallableInput<'getOrCreateConversation'>,
+  messages: readonly (readonly [senderId: string, text: string])[] = [],
+): Promise<string> {
+  const { recipientId, ...target } = await fetchConversationTarget(db, input);
+  const conversationId = await ensureConversation(db, {
+    ...target,
+    contextType: input.contextType,
+    memberIds: [creatorId, recipientId],
+    visibleToIds: [creatorId],
+  });
+  const batch = db.batch();
+  for (const [index, [senderId, text]] of messages.entries()) {
+    const clientId = `message-${index}`;
+    const createdAt = Date.now() - (messages.length - index) * MINUTE_MS;
+    batch.set(
+      db.doc(`conversations/${conversationId}/messages/${clientId}`),
+      buildMessageDocument(conversationId, clientId, senderId, text, createdAt),
+    );
+  }
+  await batch.commit();
+  return conversationId;
+}

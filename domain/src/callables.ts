@@ -1,14 +1,22 @@
 import type * as v from 'valibot';
 import { authCallables } from './auth';
 import { chatCallables } from './chat';
+import { feedCallables } from './feed';
+import { hubCallables } from './hub';
+import { marketCallables } from './market';
 import { mediaCallables } from './media';
+import { notificationCallables } from './notifications';
 import { profileCallables } from './profile';
 
 /** The contract of every callable function. App and server both derive their types from it. */
 export const callables = {
   ...authCallables,
   ...chatCallables,
+  ...feedCallables,
+  ...hubCallables,
+  ...marketCallables,
   ...mediaCallables,
+  ...notificationCallables,
   ...profileCallables,
 };
 

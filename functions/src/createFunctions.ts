@@ -1,12 +1,27 @@
 import * as auth from './auth';
 import * as chat from './chat';
 import { createServices, type Dependencies, type Services } from './common/services';
+import * as feed from './feed';
 import * as housing from './housing';
+import * as hub from './hub';
 import * as maintenance from './maintenance';
+import * as market from './market';
 import * as media from './media';
+import * as notifications from './notifications';
 import * as profile from './profile';
 
-const definitions = { ...auth, ...chat, ...housing, ...maintenance, ...media, ...profile };
+const definitions = {
+  ...auth,
+  ...chat,
+  ...feed,
+  ...housing,
+  ...hub,
+  ...maintenance,
+  ...market,
+  ...media,
+  ...notifications,
+  ...profile,
+};
 
 export type CloudFunctions = {
   [Name in keyof typeof definitions]: ReturnType<(typeof definitions)[Name]>;

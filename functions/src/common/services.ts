@@ -20,6 +20,9 @@ export type Dependencies = {
 
 export type Services = Dependencies & { auth: Auth; db: Firestore };
 
+/** A step of `runDailyCleanup`. */
+export type DailyTask = (services: Services) => Promise<void>;
+
 export function createServices(dependencies: Dependencies): Services {
   const app = initializeApp();
   return { ...dependencies, auth: getAuth(app), db: getFirestore(app) };

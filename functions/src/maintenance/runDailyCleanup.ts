@@ -2,7 +2,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { defineScheduledJob } from '../common/defineTrigger';
 import { deleteMatches } from '../common/paging';
 import type { Services } from '../common/services';
+import { feedDailyTasks } from '../feed/dailyTasks';
+import { housingDailyTasks } from '../housing/dailyTasks';
+import { marketDailyTasks } from '../market/dailyTasks';
 import { removeUnusedUploads } from '../media/uploads';
+import { notificationDailyTasks } from '../notifications/dailyTasks';
 
 async function deleteExpiredDocuments({ clock, db }: Services): Promise<void> {
   const now = Timestamp.fromMillis(clock.now());
@@ -12,7 +16,14 @@ async function deleteExpiredDocuments({ clock, db }: Services): Promise<void> {
 }
 
 /** Each task selects its work by query, so the next run resumes whatever a crash left. */
-const DAILY_TASKS = [deleteExpiredDocuments, removeUnusedUploads];
+const DAILY_TASKS = [
+  deleteExpiredDocuments,
+  removeUnusedUploads,
+  ...feedDailyTasks,
+  ...housingDailyTasks,
+  ...marketDailyTasks,
+  ...notificationDailyTasks,
+];
 
 export const runDailyCleanup = defineScheduledJob('every day 04:00', async (services) => {
   const errors: unknown[] = [];

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useOwnerListings } from '../../hooks/housing/useListings';
+import type { OwnerListProps } from '../../types/ui';
 import { PagedList } from '../ui/PagedList';
 import { LISTING_CARD_HEIGHT, renderListingCard } from './ListingCard';
 
-type Props = Readonly<{ ownerId: string; header?: ReactElement }>;
-
-export function OwnerListingList({ ownerId, header }: Props) {
+export function OwnerListingList({ ownerId, header }: OwnerListProps) {
   const { t } = useTranslation();
   const listings = useOwnerListings(ownerId);
   const isSelf = ownerId === useUserId();

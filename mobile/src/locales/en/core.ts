@@ -46,6 +46,9 @@ export const core = {
   },
   tabs: {
     housing: 'Housing',
+    market: 'Market',
+    feed: 'Feed',
+    hub: 'Hub',
     chats: 'Chats',
     profile: 'Profile',
     withUnread: '{{label}}, {{count}} unread',

@@ -48,6 +48,9 @@ export const core: typeof english = {
   },
   tabs: {
     housing: 'Alloggi',
+    market: 'Usato',
+    feed: 'Feed',
+    hub: 'Hub',
     chats: 'Chat',
     profile: 'Profilo',
     withUnread: '{{label}}, {{count}} da leggere',

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { OwnerListingList } from '../../components/housing/OwnerListingList';
+import { OwnerContent } from '../../components/profile/OwnerContent';
+import { ProfileMenu } from '../../components/profile/ProfileMenu';
 import { UserSummary } from '../../components/profile/UserSummary';
-import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
@@ -33,10 +33,7 @@ export function ProfileScreen() {
         </TabHeader>
       }
     >
-      <OwnerListingList
-        ownerId={userId}
-        header={<AppText variant="heading">{t('profile.listings')}</AppText>}
-      />
+      <OwnerContent ownerId={userId} header={<ProfileMenu />} />
     </Screen>
   );
 }

@@ -21,6 +21,17 @@ export function SettingsScreen() {
           description={user.email}
           onPress={() => router.push('/settings/profile')}
         />
+        <ListRow
+          icon="school-outline"
+          label={t(user.verified ? 'profile.verified' : 'profile.verifyEmail')}
+          description={user.verifiedEmail ?? undefined}
+          onPress={() => router.push('/settings/verify-email')}
+        />
+        <ListRow
+          icon="notifications-outline"
+          label={t('profile.notifications')}
+          onPress={() => router.push('/settings/notifications')}
+        />
       </Card>
       <PreferenceFields />
       <Card>

@@ -1,8 +1,12 @@
 import { Stack } from 'expo-router';
+import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
+import { useLocalNotifications } from '../../hooks/notifications/useLocalNotifications';
 import { useLocaleSync } from '../../hooks/profile/useLocaleSync';
 
 /** The signed-in screens, with the background work that runs on all of them. */
 export function HomeStack() {
   useLocaleSync();
+  useOutboxDelivery();
+  useLocalNotifications();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

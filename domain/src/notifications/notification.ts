@@ -1,0 +1,26 @@
+/** Each category has one switch in Settings. */
+export const NOTIFICATION_CATEGORY_BY_KIND = {
+  offerReceived: 'offers',
+  offerAccepted: 'offers',
+  offerDeclined: 'offers',
+  reservationReleased: 'offers',
+  commentAdded: 'comments',
+  listingStale: 'listings',
+  listingClosed: 'listings',
+} as const;
+
+export type NotificationKind = keyof typeof NOTIFICATION_CATEGORY_BY_KIND;
+
+/** `users/{uid}/notifications/{id}`. It holds no sentence and no name: the app composes both. */
+export type InboxNotification = {
+  id: string;
+  kind: NotificationKind;
+  /** The user who caused it, or null for the server. */
+  actorId: string | null;
+  targetType: 'listing' | 'item' | 'post';
+  targetId: string;
+  /** The target's title, or an excerpt. */
+  subject: string;
+  isRead: boolean;
+  createdAt: number;
+};

@@ -1,0 +1,3 @@
+export function HubMenuRows() {
+  return null;
+}

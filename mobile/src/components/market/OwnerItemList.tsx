@@ -1,0 +1,3 @@
+import type { OwnerListProps } from '../../types/ui';
+
+export const OwnerItemList: (props: OwnerListProps) => null = () => null;

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { HubMenuRows } from '../hub/HubMenuRows';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+
+export function ProfileMenu() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ListRow
+        icon="pricetag-outline"
+        label={t('profile.myOffers')}
+        onPress={() => router.push('/offers')}
+      />
+      <HubMenuRows />
+    </Card>
+  );
+}

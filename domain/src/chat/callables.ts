@@ -5,7 +5,7 @@ export const chatCallables = {
   getOrCreateConversation: defineContract<{ conversationId: string }>()(
     v.variant('contextType', [
       v.strictObject({ contextType: v.literal('none'), recipientId: idSchema }),
-      v.strictObject({ contextType: v.picklist(['listing']), contextId: idSchema }),
+      v.strictObject({ contextType: v.picklist(['listing', 'item']), contextId: idSchema }),
     ]),
   ),
   /** `messageId` is the newest message on screen: one that arrives later stays unread. */

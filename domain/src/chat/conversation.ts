@@ -1,4 +1,4 @@
-import type { Message } from './message';
+import type { MessagePreview } from './message';
 
 /** Counting stops here, which bounds the cost of a count; the app shows "99+". */
 export const MAX_UNREAD_COUNT = 100;
@@ -16,7 +16,7 @@ export type Conversation = {
   contextType: ConversationContextType;
   contextId: string | null;
   context: ConversationContext | null;
-  lastMessage: Pick<Message, 'id' | 'senderId' | 'type' | 'text'> | null;
+  lastMessage: MessagePreview | null;
   lastMessageAt: number;
   lastReadAt: Record<string, number>;
   unread: Record<string, number>;

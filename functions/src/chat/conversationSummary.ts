@@ -1,5 +1,5 @@
 import { getOtherMemberId, MAX_UNREAD_COUNT, toRecord, truncateText } from '@cortile/domain';
-import type { Conversation, Message } from '@cortile/domain';
+import type { Conversation, Message, MessagePreview } from '@cortile/domain';
 import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 const PREVIEW_LENGTH = 120;
@@ -9,6 +9,12 @@ type ReadTimes = Record<string, Timestamp>;
 
 export function getReadTimes(conversationSnapshot: DocumentSnapshot): ReadTimes {
   return conversationSnapshot.get('lastReadAt') as ReadTimes;
+}
+
+function buildPreview(message: Message): MessagePreview {
+  const { id, senderId, type } = message;
+  const text = 'text' in message ? truncateText(message.text, PREVIEW_LENGTH) : '';
+  return { id, senderId, type, text };
 }
 
 /**
@@ -37,10 +43,9 @@ export async function updateConversationSummary(
   const [latest] = latestPage.docs;
   if (!latest) return;
 
-  const { id, senderId, type, text } = toRecord<Message>(latest);
   transaction.update(snapshot.ref, {
     visibleToIds: conversation.memberIds,
-    lastMessage: { id, senderId, type, text: truncateText(text, PREVIEW_LENGTH) },
+    lastMessage: buildPreview(toRecord<Message>(latest)),
     lastMessageAt: latest.get('createdAt') as Timestamp,
     lastReadAt,
     unread: Object.fromEntries(unreadCounts),

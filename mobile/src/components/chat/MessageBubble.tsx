@@ -12,7 +12,7 @@ export function MessageBubble({ message }: Readonly<{ message: Message }>) {
   return (
     <View style={[styles.bubble, isOwn ? styles.sent : styles.received]}>
       <ToneScope tone={isOwn ? 'primary' : 'default'}>
-        <AppText selectable>{message.text}</AppText>
+        <AppText selectable>{message.type === 'text' && message.text}</AppText>
         <AppText variant="caption" color="textMuted" align="right">
           {formatTimestamp(message.createdAt)}
         </AppText>

@@ -1,5 +1,6 @@
 export const chat = {
   message: 'Message',
+  types: { text: 'Message', photo: 'Photo', video: 'Video', voice: 'Voice note' },
   send: 'Send',
   noMessages: 'No messages yet',
   unreadCount: '{{count}} unread',

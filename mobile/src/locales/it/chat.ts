@@ -2,6 +2,7 @@ import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
   message: 'Messaggio',
+  types: { text: 'Messaggio', photo: 'Foto', video: 'Video', voice: 'Messaggio vocale' },
   send: 'Invia',
   noMessages: 'Ancora nessun messaggio',
   unreadCount: '{{count}} da leggere',

@@ -1,4 +1,4 @@
-import type { Message } from '@cortile/domain';
+import type { Message, MessageContent, MessageEnvelope } from '@cortile/domain';
 import { limitToLast, orderBy, query, serverTimestamp } from 'firebase/firestore';
 import { getCollectionReference, getDocumentReference, runWrite } from '../firebase/firestore';
 import { observeRecords } from '../firebase/queries';
@@ -10,7 +10,7 @@ export function observeMessages(conversationId: string, maxCount: number) {
 }
 
 /** `clientId` is the document id, so a retry finds the first attempt and writes nothing. */
-export function sendMessage(message: Omit<Message, 'id' | 'createdAt'>): Promise<void> {
+export function sendMessage(message: MessageEnvelope & MessageContent): Promise<void> {
   const { conversationId, clientId } = message;
   const reference = getDocumentReference('conversations', conversationId, 'messages', clientId);
   return runWrite(async (transaction) => {

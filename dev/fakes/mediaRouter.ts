@@ -1,12 +1,26 @@
 import { setTimeout } from 'node:timers/promises';
 import type { ObjectStore } from '@cortile/functions/src/media/objectStore';
-import express, { Router, type Request } from 'express';
+import express, { Router, type Request, type Response } from 'express';
 import type { MemoryObjectStore } from './memoryObjectStore';
 
 /** The next `failureCount` uploads get HTTP 503, and every upload waits `delayMs` first. */
 export type MediaFaults = { failureCount: number; delayMs: number };
 
 const NO_FAULTS: MediaFaults = { failureCount: 0, delayMs: 0 };
+
+/** Media players seek with Range requests. Like S3, this ignores a header with several ranges. */
+function sendByteRange(request: Request, response: Response, body: Buffer) {
+  const ranges = request.range(body.length);
+  response.set('Accept-Ranges', 'bytes');
+  if (ranges === -1)
+    return response.status(416).set('Content-Range', `bytes */${body.length}`).end();
+  const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+  if (!range) return response.send(body);
+  return response
+    .status(206)
+    .set('Content-Range', `bytes ${range.start}-${range.end}/${body.length}`)
+    .send(body.subarray(range.start, range.end + 1));
+}
 
 /** Serves the fake as a bucket would, plus its faults and its methods for other processes. */
 export function createMediaRouter(store: MemoryObjectStore): Router {
@@ -40,11 +54,10 @@ export function createMediaRouter(store: MemoryObjectStore): Router {
       if (!key.startsWith('public/') && !grant) return response.sendStatus(403);
       const object = store.objects.get(key);
       if (!object) return response.sendStatus(404);
-      return response
-        .type(object.contentType)
-        .set('Cache-Control', 'max-age=3600')
-        .send(object.body);
+      response.type(object.contentType).set('Cache-Control', 'max-age=3600');
+      return sendByteRange(request, response, object.body);
     })
+    .get('/objects', (_request, response) => response.sendStatus(403))
     .put('/faults', express.json(), (request, response) => {
       faults = { ...NO_FAULTS, ...(request.body as Partial<MediaFaults>) };
       response.json(faults);

@@ -45,5 +45,14 @@ export function createMemoryObjectStore(baseUrl: string): MemoryObjectStore {
       for (const key of keys) objects.delete(key);
       return Promise.resolve();
     },
+    removeByPrefix(prefix) {
+      for (const key of objects.keys()) if (key.startsWith(prefix)) objects.delete(key);
+      return Promise.resolve();
+    },
+    copyObject(sourceKey, targetKey) {
+      const object = objects.get(sourceKey);
+      if (object) objects.set(targetKey, object);
+      return Promise.resolve();
+    },
   };
 }

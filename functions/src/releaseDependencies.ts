@@ -16,7 +16,10 @@ export function createReleaseDependencies(environment: NodeJS.ProcessEnv): Depen
         v.regex(/^smtps?:\/\/[^?]+$/, 'must be an smtp: or smtps: URL without a query'),
       ),
       MAIL_FROM: requiredSettingSchema,
-      S3_BUCKET_URL: httpsUrlSettingSchema,
+      S3_BUCKET_URL: v.pipe(
+        httpsUrlSettingSchema,
+        v.regex(/^https:\/\/[^/]+\/[\w.-]+$/, 'must have the form https://<host>/<bucket>'),
+      ),
       S3_REGION: requiredSettingSchema,
       S3_ACCESS_KEY_ID: requiredSettingSchema,
       S3_SECRET_ACCESS_KEY: requiredSettingSchema,

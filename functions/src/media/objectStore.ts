@@ -8,4 +8,8 @@ export interface ObjectStore {
   signDownload(key: string, lifetimeMs: number): Promise<string>;
   /** Missing keys are ignored. */
   removeObjects(keys: readonly string[]): Promise<void>;
+  /** Removes every object whose key starts with `prefix`. End a directory's prefix with `/`. */
+  removeByPrefix(prefix: string): Promise<void>;
+  /** Replaces any object at `targetKey`. A missing source is ignored. */
+  copyObject(sourceKey: string, targetKey: string): Promise<void>;
 }

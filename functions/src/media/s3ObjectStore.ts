@@ -1,13 +1,22 @@
 import { SECOND_MS } from '@cortile/domain';
 import { AwsClient } from 'aws4fetch';
+import { XMLParser } from 'fast-xml-parser';
 import type { ObjectStore } from './objectStore';
 
 export type S3Settings = {
+  /** Path style, `https://<host>/<bucket>`: a copy names its source by bucket and key. */
   bucketUrl: string;
   region: string;
   accessKeyId: string;
   secretAccessKey: string;
 };
+
+type ObjectListing = { Contents?: { Key: string }[]; NextContinuationToken?: string };
+
+const MAX_CONCURRENT_DELETES = 16;
+const HTTP_NOT_FOUND = 404;
+
+const xmlParser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
 
 export function createS3ObjectStore({ bucketUrl, ...credentials }: S3Settings): ObjectStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 3 });
@@ -19,9 +28,29 @@ export function createS3ObjectStore({ bucketUrl, ...credentials }: S3Settings): 
     return (await client.sign(url, { method, headers, aws })).url;
   }
 
-  async function removeObject(key: string) {
-    const response = await client.fetch(`${bucketUrl}/${key}`, { method: 'DELETE' });
-    if (!response.ok) throw new Error(`DELETE of key ${key} returned HTTP ${response.status}.`);
+  async function sendRequest(method: string, path: string, headers = {}): Promise<string> {
+    const response = await client.fetch(bucketUrl + path, { method, headers });
+    const body = await response.text();
+    // A copy that fails midway has status 200 and an error document as its body.
+    if (!response.ok || body.includes('<Error>')) {
+      throw new Error(`${method} ${path} returned HTTP ${response.status}: ${body}`);
+    }
+    return body;
+  }
+
+  async function listObjects(parameters: Record<string, string>): Promise<ObjectListing> {
+    const query = new URLSearchParams({ 'list-type': '2', ...parameters });
+    const body = await sendRequest('GET', `?${query.toString()}`);
+    return (xmlParser.parse(body) as { ListBucketResult: ObjectListing }).ListBucketResult;
+  }
+
+  async function removeObjects(keys: readonly string[]): Promise<void> {
+    // The workers share one iterator, so each key is taken once.
+    const pendingKeys = keys.values();
+    const runWorker = async () => {
+      for (const key of pendingKeys) await sendRequest('DELETE', `/${key}`);
+    };
+    await Promise.all(Array.from({ length: MAX_CONCURRENT_DELETES }, runWorker));
   }
 
   return {
@@ -32,8 +61,24 @@ export function createS3ObjectStore({ bucketUrl, ...credentials }: S3Settings): 
       return { uploadUrl: await signUrl('PUT', key, lifetimeMs, signedHeaders), headers };
     },
     signDownload: (key, lifetimeMs) => signUrl('GET', key, lifetimeMs),
-    async removeObjects(keys) {
-      await Promise.all(keys.map(removeObject));
+    removeObjects,
+    async removeByPrefix(prefix) {
+      let token: string | undefined;
+      do {
+        const page = await listObjects({ prefix, ...(token && { 'continuation-token': token }) });
+        await removeObjects(page.Contents?.map((object) => object.Key) ?? []);
+        token = page.NextContinuationToken;
+      } while (token);
+    },
+    async copyObject(sourceKey, targetKey) {
+      const sourceUrl = new URL(`${bucketUrl}/${sourceKey}`);
+      try {
+        await sendRequest('PUT', `/${targetKey}`, { 'x-amz-copy-source': sourceUrl.pathname });
+      } catch (error) {
+        // Servers differ in the status that they give a copy whose source is missing.
+        const { status } = await client.fetch(sourceUrl.href, { method: 'HEAD' });
+        if (status !== HTTP_NOT_FOUND) throw error;
+      }
     },
   };
 }

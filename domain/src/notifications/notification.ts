@@ -1,4 +1,7 @@
-/** Each category has one switch in Settings. */
+import type { NotificationCategory } from './settings';
+
+export const NOTIFICATION_RETENTION_DAYS = 60;
+
 export const NOTIFICATION_CATEGORY_BY_KIND = {
   offerReceived: 'offers',
   offerAccepted: 'offers',
@@ -7,7 +10,7 @@ export const NOTIFICATION_CATEGORY_BY_KIND = {
   commentAdded: 'comments',
   listingStale: 'listings',
   listingClosed: 'listings',
-} as const;
+} as const satisfies Record<string, NotificationCategory>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_CATEGORY_BY_KIND;
 

@@ -1,9 +1,10 @@
 import type { City, Locale } from '../common';
+import type { NotificationPreferences } from '../notifications';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
 
 /** `users/{uid}`, readable by its owner only. A deleted user's document has only `status`. */
-export type User = {
+export type User = NotificationPreferences & {
   id: string;
   authId: string;
   email: string;

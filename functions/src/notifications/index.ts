@@ -1,1 +1,1 @@
-export {};
+export { unsubscribeFromEmails } from './unsubscribe';

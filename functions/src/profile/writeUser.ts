@@ -15,6 +15,7 @@ export function buildNewUser(fields: NewUserFields): User {
     status: 'active',
     blockedIds: [],
     blockedByIds: [],
+    disabledNotifications: [],
     ...fields,
   };
 }

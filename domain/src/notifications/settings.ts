@@ -1,0 +1,17 @@
+/** Each category has one switch in Settings, and one channel on Android. */
+export const NOTIFICATION_CATEGORIES = ['messages', 'offers', 'comments', 'listings'] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+/** `notifications.rules` repeats this list. */
+export const NOTIFICATION_SETTINGS = [...NOTIFICATION_CATEGORIES, 'email'] as const;
+export type NotificationSetting = (typeof NOTIFICATION_SETTINGS)[number];
+
+/** Only the switches that are off are stored, so a new category starts on for every user. */
+export type NotificationPreferences = { disabledNotifications: NotificationSetting[] };
+
+export function isNotificationEnabled(
+  { disabledNotifications }: NotificationPreferences,
+  setting: NotificationSetting,
+): boolean {
+  return !disabledNotifications.includes(setting);
+}

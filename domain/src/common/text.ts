@@ -29,3 +29,21 @@ export function matchesSearchQuery(text: string, query: string): boolean {
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
+
+const MAX_SEARCH_TOKEN_COUNT = 250;
+const MAX_SEARCH_TOKEN_LENGTH = 20;
+
+/** The distinct prefixes of the words of `text`, which let an equality query match a prefix. */
+export function buildSearchTokens(text: string): string[] {
+  const prefixes = splitSearchWords(text).flatMap((word) => {
+    const characters = [...truncateText(word, MAX_SEARCH_TOKEN_LENGTH)];
+    return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+  });
+  return [...new Set(prefixes)].slice(0, MAX_SEARCH_TOKEN_COUNT);
+}
+
+/** The token of the longest word of `query`, which tends to match the fewest records. */
+export function selectSearchToken(query: string): string | null {
+  const [word] = splitSearchWords(query).sort((first, second) => second.length - first.length);
+  return word ? truncateText(word, MAX_SEARCH_TOKEN_LENGTH) : null;
+}

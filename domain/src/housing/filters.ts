@@ -1,11 +1,11 @@
 import * as v from 'valibot';
+import { calendarDateSchema, type City } from '../common';
 import {
-  allowBlankInput,
-  calendarDateSchema,
-  createCentsInputSchema,
-  encodeIssue,
-  type City,
-} from '../common';
+  hasPriceRange,
+  PRICE_RANGE_ENTRIES,
+  requireOrderedPrices,
+  toPriceRangeFormValues,
+} from '../common/priceRange';
 import { LISTING_TYPES } from './listing';
 
 /** Firestore's limit on the values of an `in` filter. */
@@ -29,31 +29,16 @@ export const LISTING_SORT_FIELDS = {
 export const LISTING_SORTS = ['newest', 'cheapest'] as const;
 export type ListingSort = (typeof LISTING_SORTS)[number];
 
-const priceBoundSchema = allowBlankInput(
-  v.pipe(
-    createCentsInputSchema({ min: 0, max: 100_000_00 }),
-    v.transform((cents) => cents / 100),
-  ),
-);
-
 /** Parses the filter sheet's fields, as typed, to `HousingFilters`. */
-export const housingFiltersFormSchema = v.pipe(
+export const housingFiltersFormSchema = requireOrderedPrices(
   v.object({
-    minPrice: priceBoundSchema,
-    maxPrice: priceBoundSchema,
+    ...PRICE_RANGE_ENTRIES,
     areaIds: v.pipe(v.array(v.string()), v.maxLength(MAX_FILTER_AREAS)),
     type: v.nullable(v.picklist(LISTING_TYPES)),
     billsIncluded: v.boolean(),
     furnished: v.boolean(),
     moveInDate: v.nullable(calendarDateSchema),
   }),
-  v.forward(
-    v.check(
-      ({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? Infinity),
-      encodeIssue('validation.priceOrder'),
-    ),
-    ['maxPrice'],
-  ),
 );
 
 export type HousingFiltersFormValues = v.InferInput<typeof housingFiltersFormSchema>;
@@ -71,16 +56,12 @@ export const EMPTY_HOUSING_FILTERS: HousingFilters = {
 };
 
 export function toHousingFiltersFormValues(filters: HousingFilters): HousingFiltersFormValues {
-  return {
-    ...filters,
-    minPrice: String(filters.minPrice ?? ''),
-    maxPrice: String(filters.maxPrice ?? ''),
-  };
+  return { ...filters, ...toPriceRangeFormValues(filters) };
 }
 
 export function countHousingFilters(filters: HousingFilters): number {
   return [
-    filters.minPrice !== null || filters.maxPrice !== null,
+    hasPriceRange(filters),
     filters.areaIds.length > 0,
     filters.type !== null,
     filters.billsIncluded,

@@ -1,1 +1,6 @@
 export * from './callables';
+export * from './item';
+export * from './itemForm';
+export * from './offer';
+export * from './search';
+export * from './transitions';

@@ -1,4 +1,6 @@
-import { useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { MINUTE_MS } from '@cortile/domain';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
@@ -7,10 +9,25 @@ import { fillPage } from '../utils/fillPage';
 import { refreshLists } from './listCache';
 import { useVisibilityFilter, type OwnedRow } from './useVisibilityFilter';
 
+type PagedListOptions = {
+  /**
+   * For a key that changes as the user types. The previous rows stay until the next ones arrive,
+   * and results are not stored, where they would evict the browsed lists.
+   */
+  isTextSearch?: boolean;
+};
+
+const TEXT_SEARCH_OPTIONS = {
+  gcTime: MINUTE_MS,
+  meta: { isTransient: true },
+  placeholderData: keepPreviousData,
+};
+
 /** A cursor-paged list without blocked users' rows. `fetchPage` may itself drop rows. */
 export function usePagedList<Row extends OwnedRow>(
   queryKey: QueryKey,
   fetchPage: (cursor: PageCursor | null) => Promise<Page<Row>>,
+  { isTextSearch }: PagedListOptions = {},
 ): ListState<Row> {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
@@ -21,8 +38,10 @@ export function usePagedList<Row extends OwnedRow>(
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchOnReconnect: ({ state }) => (state.data?.pages.length ?? 0) <= 1,
+    ...(isTextSearch && TEXT_SEARCH_OPTIONS),
   });
-  const pages = query.data?.pages;
+  // Offline the fetch is paused, and another key's rows must not pass for its result.
+  const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
 
   // A longer list is left alone: refreshing it would lose the reader's scroll position.
   const handleFocus = useEffectEvent(() => {

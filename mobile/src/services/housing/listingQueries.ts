@@ -3,6 +3,7 @@ import type { HousingSearch, Listing, ListingStatus } from '@cortile/domain';
 import { getCountFromServer, limit, orderBy, query, where } from 'firebase/firestore';
 import type { PageCursor } from '../../types/data';
 import { getCollectionReference, getDocumentReference } from '../firebase/firestore';
+import { buildOwnerQuery } from '../firebase/ownedRecords';
 import { fetchPage, observeRecord } from '../firebase/queries';
 
 /** One billed read covers this many counted entries. */
@@ -45,13 +46,7 @@ export function fetchOwnerListingPage(
   statuses: readonly ListingStatus[],
   cursor: PageCursor | null,
 ) {
-  const ownerQuery = query(
-    getCollectionReference('housingListings'),
-    where('ownerId', '==', ownerId),
-    where('status', 'in', statuses),
-    orderBy('createdAt', 'desc'),
-  );
-  return fetchPage<Listing>(ownerQuery, cursor);
+  return fetchPage<Listing>(buildOwnerQuery('housingListings', ownerId, statuses), cursor);
 }
 
 export function observeListing(listingId: string) {

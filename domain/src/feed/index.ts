@@ -1,1 +1,3 @@
 export * from './callables';
+export * from './post';
+export * from './postContent';

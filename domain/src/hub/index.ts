@@ -1,1 +1,4 @@
+export * from './announcement';
+export * from './board';
 export * from './callables';
+export * from './universityEmail';

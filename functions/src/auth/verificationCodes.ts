@@ -55,6 +55,8 @@ export async function sendCode(services: Services, subject: CodeSubject, locale:
 
   // Checked before the daily limit too, so that an early resend does not use up that limit.
   assertResendAllowed(await reference.get(), clock.now());
+  // An account has the same daily limit as an address, so it cannot mail one address after another.
+  if (subject.userId) await consumeRateLimit(services, 'codesPerEmail', subject.userId, 'too_many');
   await consumeRateLimit(services, 'codesPerEmail', subject.email, 'too_many');
   await db.runTransaction(async (transaction) => {
     const now = clock.now();

@@ -1,1 +1,2 @@
-export {};
+export { createFlash, getServerTime } from './flashCallables';
+export { onCommentWritten, onLikeWritten, onPostWritten } from './postTriggers';

@@ -1,1 +1,3 @@
-export {};
+export { createAnnouncement } from './createAnnouncement';
+export { getOrCreateBoard } from './getOrCreateBoard';
+export { requestUniversityCode, verifyUniversityEmail } from './universityEmail';

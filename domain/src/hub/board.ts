@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { createTextInputSchema, encodeIssue, foldText, splitSearchWords } from '../common';
+
+export const BOARD_NAME_LENGTH = { min: 2, max: 60 } as const;
+
+/** `boards/{universityId}_{suffix}`. The document also has `sortKey` and `searchTokens`. */
+export type Board = { id: string; universityId: string; name: string; isAnnouncements: boolean };
+
+export type DefaultBoardKind = 'announcements' | 'general';
+
+/** The boards of every university. The app shows each name in the user's language. */
+export const DEFAULT_BOARD_NAMES = {
+  announcements: { en: 'Announcements', it: 'Avvisi' },
+  general: { en: 'General', it: 'Generale' },
+} as const;
+
+export const DEFAULT_BOARD_KINDS: readonly DefaultBoardKind[] = ['announcements', 'general'];
+
+export function getDefaultBoard(universityId: string, kind: DefaultBoardKind): Board {
+  return {
+    id: `${universityId}_${kind}`,
+    universityId,
+    name: DEFAULT_BOARD_NAMES[kind].en,
+    isAnnouncements: kind === 'announcements',
+  };
+}
+
+/** Equal for names that differ in case, accents, spacing or punctuation. C, C++ and C# differ. */
+export function getBoardKey(name: string): string {
+  return (foldText(name).match(/\p{L}+|\p{N}+|[+#]+/gu) ?? []).join(' ');
+}
+
+export const boardNameSchema = v.pipe(
+  v.string(),
+  v.transform((name) => name.replace(/\s/g, ' ')),
+  createTextInputSchema(BOARD_NAME_LENGTH),
+  v.check((name) => splitSearchWords(name).length > 0, encodeIssue('hub.validation.boardName')),
+);

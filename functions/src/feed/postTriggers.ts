@@ -1,0 +1,38 @@
+import { toRecordOrNull, type Like, type Post, type PostComment } from '@cortile/domain';
+import { defineWriteTrigger } from '../common/defineTrigger';
+import type { Services } from '../common/services';
+import { syncPhotoRecord } from '../media/recordMedia';
+import { createNotification } from '../notifications/createNotification';
+import { syncCommentCount, syncLikeCount } from './postCounts';
+
+async function notifyPostAuthor(services: Services, comment: PostComment): Promise<void> {
+  const post = toRecordOrNull<Post>(await services.db.doc(`posts/${comment.postId}`).get());
+  if (post?.status !== 'visible') return;
+  await createNotification(services, post.authorId, {
+    id: `comment_${post.id}_${comment.id}`,
+    kind: 'commentAdded',
+    actorId: comment.authorId,
+    targetType: 'post',
+    targetId: post.id,
+    // An inbox entry outlives a Flash and a deleted comment, so it quotes neither.
+    subject: post.kind === 'flash' ? '' : post.text,
+  });
+}
+
+export const onPostWritten = defineWriteTrigger<Post>('posts/{postId}', syncPhotoRecord);
+
+export const onLikeWritten = defineWriteTrigger<Like>(
+  'posts/{postId}/likes/{userId}',
+  async (_services, { reference }) => {
+    if (reference.parent.parent) await syncLikeCount(reference.parent.parent);
+  },
+);
+
+export const onCommentWritten = defineWriteTrigger<PostComment>(
+  'posts/{postId}/comments/{commentId}',
+  async (services, { reference, before, after }) => {
+    if (reference.parent.parent) await syncCommentCount(reference.parent.parent);
+    if (after?.status === 'deleted') await reference.delete();
+    else if (after && !before) await notifyPostAuthor(services, after);
+  },
+);

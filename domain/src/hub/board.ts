@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { createTextInputSchema, encodeIssue, foldText, splitSearchWords } from '../common';
+import {
+  createTextInputSchema,
+  encodeIssue,
+  foldText,
+  LOCALES,
+  splitSearchWords,
+  type Locale,
+} from '../common';
 
 export const BOARD_NAME_LENGTH = { min: 2, max: 60 } as const;
 
@@ -23,6 +30,17 @@ export function getDefaultBoard(universityId: string, kind: DefaultBoardKind): B
     name: DEFAULT_BOARD_NAMES[kind].en,
     isAnnouncements: kind === 'announcements',
   };
+}
+
+export function getBoardName({ id, universityId, name }: Board, locale: Locale): string {
+  const defaultKind = DEFAULT_BOARD_KINDS.find(
+    (kind) => getDefaultBoard(universityId, kind).id === id,
+  );
+  return defaultKind ? DEFAULT_BOARD_NAMES[defaultKind][locale] : name;
+}
+
+export function getBoardSearchText(board: Board): string {
+  return LOCALES.map((locale) => getBoardName(board, locale)).join(' ');
 }
 
 /** Equal for names that differ in case, accents, spacing or punctuation. C, C++ and C# differ. */

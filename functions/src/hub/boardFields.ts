@@ -1,18 +1,18 @@
-import { getBoardKey, getDefaultBoard, splitSearchWords, type Board } from '@cortile/domain';
-
-function listWordPrefixes(text: string): string[] {
-  const prefixes = splitSearchWords(text).flatMap((word) =>
-    Array.from(word).map((_letter, index, letters) => letters.slice(0, index + 1).join('')),
-  );
-  return [...new Set(prefixes)];
-}
+import {
+  buildSearchTokens,
+  getBoardKey,
+  getBoardSearchText,
+  getDefaultBoard,
+  type Board,
+} from '@cortile/domain';
 
 /** A board as it is stored. General has the empty `sortKey`, which lists it first. */
-export function toBoardFields({ id, ...board }: Board) {
+export function toBoardFields(board: Board) {
+  const { id, ...fields } = board;
   const isGeneral = id === getDefaultBoard(board.universityId, 'general').id;
   return {
-    ...board,
+    ...fields,
     sortKey: isGeneral ? '' : getBoardKey(board.name),
-    searchTokens: listWordPrefixes(isGeneral ? 'Generale' : board.name),
+    searchTokens: buildSearchTokens(getBoardSearchText(board)),
   };
 }

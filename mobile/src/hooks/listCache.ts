@@ -4,6 +4,11 @@ import type { Page } from '../types/data';
 // `listKey` is a prefix: each function acts on every paged list under it.
 type PagedData<Row> = InfiniteData<Page<Row>>;
 
+/** The key of `useLiveRecord`. Without `recordId`, the prefix of every record of those lists. */
+export function getRecordKey(listKey: QueryKey, recordId?: string): QueryKey {
+  return ['record', ...listKey, ...(recordId ? [recordId] : [])];
+}
+
 /** Drops all but the first page before refetching, so that a refresh costs one page. */
 export function refreshLists(queryClient: QueryClient, listKey: QueryKey): Promise<void> {
   queryClient.setQueriesData<PagedData<unknown>>(

@@ -1,1 +1,6 @@
-export {};
+export { BoardScreen } from './BoardScreen';
+export { BoardsScreen } from './BoardsScreen';
+export { HubScreen } from './HubScreen';
+export { NewAnnouncementScreen } from './NewAnnouncementScreen';
+export { NewBoardPostScreen } from './NewBoardPostScreen';
+export { VerifyEmailScreen } from './VerifyEmailScreen';

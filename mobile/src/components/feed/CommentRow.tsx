@@ -1,0 +1,33 @@
+import type { PostComment } from '@cortile/domain';
+import { useTranslation } from 'react-i18next';
+import { useCommentMenuActions } from '../../hooks/feed/useContentMenus';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { useStyles } from '../../styles/feed/PostThread.styles';
+import { formatTimestamp } from '../../utils/format';
+import { Avatar } from '../profile/Avatar';
+import { UserName } from '../profile/UserName';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Flex';
+import { MenuButton } from '../ui/MenuButton';
+
+export function CommentRow({ comment }: Readonly<{ comment: PostComment }>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const author = useProfile(comment.authorId);
+  const menuActions = useCommentMenuActions(comment);
+  return (
+    <Row gap={12} align="flex-start" style={styles.comment}>
+      <Avatar profile={author} size={36} />
+      <Column grow>
+        <Row gap={8}>
+          <UserName profile={author} variant="label" />
+          <AppText variant="caption" color="textMuted" style={styles.timestamp}>
+            {formatTimestamp(comment.createdAt)}
+          </AppText>
+        </Row>
+        <AppText selectable>{comment.text}</AppText>
+      </Column>
+      <MenuButton variant="plain" label={t('feed.commentOptions')} actions={menuActions} />
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+import { MINUTE_MS, type Post } from '@cortile/domain';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { fetchClockOffset } from '../../services/feed/flashService';
+import { removeExpiredFlashes } from './postCache';
+
+export function useClockOffset() {
+  return useQuery({
+    queryKey: ['clockOffset'],
+    queryFn: fetchClockOffset,
+    staleTime: 10 * MINUTE_MS,
+    meta: { isPinned: true },
+  });
+}
+
+/**
+ * The server's time. It advances every minute and at the moment that one of `posts` expires, and
+ * each advance removes the expired Flashes from the cache.
+ */
+export function useServerTime(posts: readonly Post[] = []): number {
+  const queryClient = useQueryClient();
+  const { data: knownOffsetMs } = useClockOffset();
+  const offsetMs = knownOffsetMs ?? 0;
+  // An object, so that a tick which reads the same millisecond still schedules the next one.
+  const [tick, setTick] = useState(() => ({ deviceTime: Date.now() }));
+  const now = tick.deviceTime + offsetMs;
+  const expiryTimes = posts
+    .flatMap(({ expiresAt }) => expiresAt ?? [])
+    .filter((time) => time > now);
+  const nextTickTime = Math.min(now + MINUTE_MS, ...expiryTimes) - offsetMs;
+
+  useEffect(() => {
+    const handleTick = () => setTick({ deviceTime: Date.now() });
+    const timeout = setTimeout(handleTick, nextTickTime - Date.now());
+    // Timers are suspended in the background.
+    const appStateListener = AppState.addEventListener('change', handleTick);
+    return () => {
+      clearTimeout(timeout);
+      appStateListener.remove();
+    };
+  }, [tick, nextTickTime]);
+
+  useEffect(() => {
+    // An uncorrected clock that runs fast would remove Flashes that are still live.
+    if (knownOffsetMs !== undefined) removeExpiredFlashes(queryClient, now);
+  }, [queryClient, knownOffsetMs, now]);
+
+  return now;
+}

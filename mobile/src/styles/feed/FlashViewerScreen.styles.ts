@@ -1,0 +1,13 @@
+import { createStyles } from '../createStyles';
+import { COLUMN, GUTTER } from '../theme';
+
+export const useStyles = createStyles(({ colors, insets }) => ({
+  screen: {
+    flex: 1,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.primary,
+  },
+  column: { ...COLUMN, flex: 1, gap: 12, padding: GUTTER },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 20 },
+}));

@@ -1,1 +1,3 @@
-export {};
+export { acceptOffer, declineOffer, markItemSold, releaseReservation } from './marketCallables';
+export { onItemWritten } from './onItemWritten';
+export { onOfferWritten } from './onOfferWritten';

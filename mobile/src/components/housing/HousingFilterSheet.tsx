@@ -11,10 +11,8 @@ import * as v from 'valibot';
 import { useListingCount } from '../../hooks/housing/useListings';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getListingTypeFilterOptions } from '../../utils/housing/listingText';
-import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Flex';
-import { FormAmountField, FormChipField, FormDateField, FormSwitchField } from '../ui/FormFields';
-import { Sheet } from '../ui/Sheet';
+import { FilterSheet } from '../ui/FilterSheet';
+import { FormChipField, FormDateField, FormSwitchField } from '../ui/FormFields';
 import { AreaFilterField } from './AreaFilterField';
 
 type Props = Readonly<{
@@ -37,15 +35,14 @@ export function HousingFilterSheet({ search, onApply, onClose }: Props) {
     : t('housing.showPlaces');
 
   return (
-    <Sheet title={t('common.filters')} onClose={onClose}>
-      <Row gap={12} align="flex-start">
-        <Column grow>
-          <FormAmountField form={form} name="minPrice" label={t('housing.minRent')} />
-        </Column>
-        <Column grow>
-          <FormAmountField form={form} name="maxPrice" label={t('housing.maxRent')} />
-        </Column>
-      </Row>
+    <FilterSheet
+      form={form}
+      emptyValues={toHousingFiltersFormValues(EMPTY_HOUSING_FILTERS)}
+      priceLabels={{ minPrice: t('housing.minRent'), maxPrice: t('housing.maxRent') }}
+      applyLabel={applyLabel}
+      onApply={onApply}
+      onClose={onClose}
+    >
       <AreaFilterField
         city={search.city}
         areaIds={values.areaIds ?? []}
@@ -66,14 +63,6 @@ export function HousingFilterSheet({ search, onApply, onClose }: Props) {
         placeholder={t('housing.anyDate')}
         isClearable
       />
-      <Row gap={8}>
-        <Button
-          variant="outlined"
-          label={t('common.clear')}
-          onPress={() => form.reset(toHousingFiltersFormValues(EMPTY_HOUSING_FILTERS))}
-        />
-        <Button label={applyLabel} onPress={form.handleSubmit(onApply)} grow />
-      </Row>
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,6 +23,8 @@ type Props<Row> = Readonly<{
   /** Makes the list a grid with this many columns on a phone, and more on wider screens. */
   gridColumnCount?: number;
   header?: ReactElement;
+  /** Scrolls to the top when it changes. Unlike `key`, it keeps the rows and their images mounted. */
+  scrollResetKey?: string;
 }>;
 
 // Rows added at the top by a refresh must come into view, not stay above it.
@@ -31,7 +33,7 @@ const SCROLL_ANCHORING = { disabled: true };
 const getRowKey = (row: { id: string }) => row.id;
 
 export function PagedList<Row extends { id: string }>(props: Props<Row>) {
-  const { list, renderRow, emptyState, rowHeight, gridColumnCount, header } = props;
+  const { list, renderRow, emptyState, rowHeight, gridColumnCount, header, scrollResetKey } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -39,6 +41,9 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Row>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const extraColumnCount = Number(width >= GRID_BREAKPOINT) + Number(width >= GRID_MAX_WIDTH);
   const renderItem = useCallback(

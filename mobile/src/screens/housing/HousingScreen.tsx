@@ -7,13 +7,10 @@ import { HousingFilterSheet } from '../../components/housing/HousingFilterSheet'
 import { HousingToolbar } from '../../components/housing/HousingToolbar';
 import { LISTING_CARD_HEIGHT, renderListingCard } from '../../components/housing/ListingCard';
 import { AddButton } from '../../components/ui/AddButton';
-import { CitySwitch } from '../../components/ui/CitySwitch';
-import { Row } from '../../components/ui/Flex';
-import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchButton } from '../../components/ui/SearchBar';
-import { TabHeader } from '../../components/ui/TabHeader';
+import { SearchHeader } from '../../components/ui/SearchHeader';
 import { useHousingSearch } from '../../hooks/housing/useHousingSearch';
 import { useListings } from '../../hooks/housing/useListings';
 import { setHousingCity, updateHousingFilters } from '../../stores/housing/housingSearchStore';
@@ -39,25 +36,19 @@ export function HousingScreen() {
   return (
     <Screen
       header={
-        <TabHeader
+        <SearchHeader
           title={t('tabs.housing')}
-          actions={<CitySwitch city={city} onChange={setHousingCity} />}
-          isWide
+          city={city}
+          filterCount={filterCount}
+          onCityChange={setHousingCity}
+          onOpenFilters={() => setOpenSheet('filters')}
         >
-          <Row gap={8}>
-            <SearchButton
-              placeholder={t('housing.searchArea')}
-              value={filters.areaIds.map(getAreaName).join(', ')}
-              onPress={() => setOpenSheet('areas')}
-            />
-            <IconButton
-              icon="options-outline"
-              label={t('common.filters')}
-              badgeCount={filterCount}
-              onPress={() => setOpenSheet('filters')}
-            />
-          </Row>
-        </TabHeader>
+          <SearchButton
+            placeholder={t('housing.searchArea')}
+            value={filters.areaIds.map(getAreaName).join(', ')}
+            onPress={() => setOpenSheet('areas')}
+          />
+        </SearchHeader>
       }
     >
       <HousingToolbar search={search} />

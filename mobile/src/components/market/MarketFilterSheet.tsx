@@ -1,0 +1,47 @@
+import {
+  EMPTY_MARKET_FILTERS,
+  marketFiltersFormSchema,
+  toMarketFiltersFormValues,
+  type MarketFilters,
+} from '@cortile/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { formatEuros } from '../../utils/format';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FilterSheet } from '../ui/FilterSheet';
+
+const MAX_PRICE_PRESETS = [0, 10, 25, 50, 100];
+
+type Props = Readonly<{
+  filters: MarketFilters;
+  onApply: (filters: MarketFilters) => void;
+  onClose: () => void;
+}>;
+
+export function MarketFilterSheet({ filters, onApply, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(marketFiltersFormSchema, toMarketFiltersFormValues(filters));
+  const { minPrice, maxPrice } = useWatch({ control: form.control });
+  const presets = MAX_PRICE_PRESETS.map((euros) => ({
+    value: String(euros),
+    label: euros === 0 ? t('market.free') : t('market.upTo', { price: formatEuros(euros) }),
+  }));
+  return (
+    <FilterSheet
+      form={form}
+      emptyValues={toMarketFiltersFormValues(EMPTY_MARKET_FILTERS)}
+      priceLabels={{ minPrice: t('market.minPrice'), maxPrice: t('market.maxPrice') }}
+      applyLabel={t('market.showItems')}
+      onApply={onApply}
+      onClose={onClose}
+    >
+      <ChipGroup
+        label={t('market.price')}
+        options={presets}
+        value={minPrice ? undefined : maxPrice}
+        onChange={(preset) => form.reset({ minPrice: '', maxPrice: preset })}
+      />
+    </FilterSheet>
+  );
+}

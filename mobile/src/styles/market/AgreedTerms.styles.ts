@@ -1,0 +1,6 @@
+import { createStyles } from '../createStyles';
+import { GUTTER } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  container: { marginHorizontal: GUTTER, marginTop: 8 },
+}));

@@ -2,7 +2,9 @@ match /users/{userId} {
   // Any status: the app reads this document to learn of a suspension or deletion.
   allow get: if isSelf(userId);
   allow update: if isSelf(userId) && resource.data.status == 'active'
-    && changesOnly(['locale']) && request.resource.data.locale in ['en', 'it'];
+    && changesOnly(['locale', 'disabledNotifications'])
+    && request.resource.data.locale in ['en', 'it']
+    && isNotificationSettingList(request.resource.data.disabledNotifications);
 }
 
 match /profiles/{userId} {

@@ -1,3 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '../common';
+
+/** How long a message or offer stays unread before an e-mail tells of it. */
+export const REMINDER_DELAY_MS = 15 * MINUTE_MS;
+/** The least time between two such e-mails to one user. */
+export const REMINDER_INTERVAL_MS = 6 * HOUR_MS;
+
 /** Each category has one switch in Settings, and one channel on Android. */
 export const NOTIFICATION_CATEGORIES = ['messages', 'offers', 'comments', 'listings'] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];

@@ -1,7 +1,13 @@
-import { hasBlockWith, toRecordOrNull, truncateText } from '@cortile/domain';
+import {
+  hasBlockWith,
+  NOTIFICATION_CATEGORY_BY_KIND,
+  toRecordOrNull,
+  truncateText,
+} from '@cortile/domain';
 import type { InboxNotification, User } from '@cortile/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Services } from '../common/services';
+import { scheduleReminder } from './reminderSchedule';
 
 const MAX_SUBJECT_LENGTH = 120;
 
@@ -21,11 +27,14 @@ export async function createNotification(
     const recipient = toRecordOrNull<User>(await transaction.get(userReference));
     if (recipient?.status !== 'active' || hasBlockWith(recipient, fields.actorId ?? '')) return;
     if ((await transaction.get(reference)).exists) return;
+    const createdAt = clock.now();
+    const category = NOTIFICATION_CATEGORY_BY_KIND[fields.kind];
+    await scheduleReminder(db, transaction, recipient, { category, unreadAt: createdAt });
     transaction.create(reference, {
       ...fields,
       subject: truncateText(fields.subject, MAX_SUBJECT_LENGTH),
       isRead: false,
-      createdAt: Timestamp.fromMillis(clock.now()),
+      createdAt: Timestamp.fromMillis(createdAt),
     });
   });
 }

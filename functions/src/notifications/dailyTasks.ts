@@ -1,3 +1,11 @@
-import type { DailyTask } from '../common/services';
+import { DAY_MS, NOTIFICATION_RETENTION_DAYS } from '@cortile/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { deleteMatches } from '../common/paging';
+import type { DailyTask, Services } from '../common/services';
 
-export const notificationDailyTasks: DailyTask[] = [];
+function deleteOldNotifications({ clock, db }: Services): Promise<void> {
+  const cutoff = Timestamp.fromMillis(clock.now() - NOTIFICATION_RETENTION_DAYS * DAY_MS);
+  return deleteMatches(db.collectionGroup('notifications').where('createdAt', '<=', cutoff));
+}
+
+export const notificationDailyTasks: DailyTask[] = [deleteOldNotifications];

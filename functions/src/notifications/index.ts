@@ -1,1 +1,3 @@
+export { onConversationUnread } from './onConversationUnread';
+export { sendUnreadReminders } from './sendUnreadReminders';
 export { unsubscribeFromEmails } from './unsubscribe';

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '../../../src/locales/i18n';
 
 // Each of these is the stand-in that the native module's own package publishes.
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

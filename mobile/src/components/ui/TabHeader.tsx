@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TOUCH_TARGET } from '../../styles/theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { HeaderBar } from './HeaderBar';
@@ -19,6 +20,7 @@ export function TabHeader({ title, actions, isWide, children }: Props) {
           {title}
         </AppText>
         {actions}
+        <NotificationBell />
       </Row>
       {children}
     </HeaderBar>

@@ -1,1 +1,46 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  unknownActor: 'Someone',
+  emptyTitle: 'No notifications yet',
+  emptyMessage: 'Offers, comments and news about your listings will show here.',
+  openSettings: 'Notification settings',
+  kinds: {
+    offerReceived: '{{name}} made you an offer',
+    offerAccepted: '{{name}} accepted your offer',
+    offerDeclined: 'Your offer was declined',
+    reservationReleased: 'The reservation was cancelled',
+    commentAdded: '{{name}} commented on your post',
+    listingStale: 'Is your place still available?',
+    listingClosed: 'We marked your place as taken',
+  },
+  categoriesTitle: 'Notify me about',
+  categoriesHint: 'What you switch off still shows in the app, without an alert or an email.',
+  emailTitle: 'When Cortile is closed',
+  emailHint:
+    'We write to {{email}} when a message or offer stays unread for {{minutes}} minutes, at most once every {{hours}} hours and never with the text of a message. We also write before we close an old listing.',
+  switches: {
+    messages: 'Messages',
+    offers: 'Offers and reservations',
+    comments: 'Comments on my posts',
+    listings: 'My listings',
+    email: 'Email me',
+  },
+  permission: {
+    title: 'Alerts are off on this device',
+    message: 'Turn them on to hear about replies and offers while Cortile is running.',
+    refusedMessage: 'Allow notifications for Cortile in your phone’s or browser’s settings.',
+    request: 'Turn on alerts',
+  },
+  unsubscribe: {
+    action: 'Unsubscribe',
+    confirmTitle: 'Stop emails from Cortile?',
+    confirmMessage:
+      'We’ll stop writing about unread messages, offers and your listings. You’ll still get the codes you ask for.',
+    doneTitle: 'You’re unsubscribed',
+    doneMessage: 'You can turn emails back on in your notification settings.',
+    invalidTitle: 'This link doesn’t work',
+    invalidMessage: 'Open the whole link from the email, or turn emails off in your settings.',
+  },
+};

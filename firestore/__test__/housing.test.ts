@@ -1,4 +1,4 @@
-import { isValidListingContent, toListingFields } from '@cortile/domain';
+import { CONTRACT_TYPES, isValidListingContent, toListingFields } from '@cortile/domain';
 import fc from 'fast-check';
 import {
   collection,
@@ -87,6 +87,7 @@ describe('create', () => {
   test.each([
     { status: 'taken' },
     { hiddenReasons: [] },
+    { staleReminder: { closesAt: new Date(2099, 0) } },
     { createdAt: new Date(2099, 0) },
     { updatedAt: new Date(2099, 0) },
     { effectiveAvailableTo: '2027-01-01' },
@@ -135,11 +136,29 @@ describe('create', () => {
         ['media://public/owner/../a.jpg'],
         ['media://public/owner/a.thumb.jpg'],
       ],
+      billsMonthly: [-1, 0, 1000, 1001, 0.5, '60'],
+      buildingFeesMonthly: [-1, 0, 1000, 1001, 0.5, '30'],
+      roomType: ['single', 'shared', 'triple', false],
+      flatmateCount: [-1, 0, 12, 13, 1.5, '2'],
+      contractType: [...CONTRACT_TYPES, 'verbal', 0],
+      hasLandlordConsent: [true, false, 'yes'],
       unknownField: [1],
     };
     const change = fc.oneof(
       ...Object.entries(candidates).map(([field, values]) =>
         fc.tuple(fc.constant(field), fc.constantFrom(...values, null)),
+      ),
+    );
+    // Random pairs seldom meet the combinations in which an optional fact depends on another field.
+    const examples = [
+      { billsIncluded: true },
+      { type: 'flat' },
+      { type: 'takeover', availableTo: '2027-07-31' },
+    ].flatMap((context) =>
+      ['billsMonthly', 'roomType', 'hasLandlordConsent'].flatMap((field) =>
+        [...candidates[field], null].map((value) => [
+          Object.entries({ ...context, [field]: value }),
+        ]),
       ),
     );
     const outcomes = new Set();
@@ -152,7 +171,7 @@ describe('create', () => {
           expected,
         );
       }),
-      { seed: 7, numRuns: 500 },
+      { seed: 7, numRuns: 700, examples },
     );
     expect(outcomes.size).toBe(2);
   });
@@ -162,6 +181,21 @@ describe('update and delete', () => {
   test.each([
     ['active', { title: 'Another title' }],
     ['active', { status: 'taken' }],
+    [
+      'active',
+      {
+        type: 'takeover',
+        availableTo: '2027-07-31',
+        effectiveAvailableTo: '2027-07-31',
+        deposit: 900,
+        billsMonthly: 60,
+        buildingFeesMonthly: 0,
+        roomType: 'single',
+        flatmateCount: 2,
+        contractType: 'sublet',
+        hasLandlordConsent: true,
+      },
+    ],
     ['taken', { status: 'active' }],
     ['active', { status: 'deleted' }],
     ['hidden', { status: 'deleted' }],
@@ -176,6 +210,8 @@ describe('update and delete', () => {
     ['active', { createdAt: serverTimestamp() }],
     ['active', { status: 'hidden' }],
     ['active', { priceMonthly: 49 }],
+    ['active', { billsMonthly: 1001 }],
+    ['active', { staleReminder: { closesAt: new Date(2099, 0) } }],
     ['active', { status: 'deleted', photos: ['media://public/stranger/a.jpg'] }],
     ['hidden', { status: 'active' }],
     ['hidden', { title: 'Another title' }],
@@ -189,4 +225,20 @@ describe('update and delete', () => {
       [],
     );
   });
+});
+
+test('active users get rent statistics, and no client lists or writes them', async () => {
+  const path = 'rentStatistics/rome-room';
+  const documents = { [path]: { citywide: null, byArea: {} } };
+  expect(await listAllowedCallers((db) => getDoc(doc(db, path)), documents)).toEqual(
+    ACTIVE_CALLERS,
+  );
+  for (const operation of [
+    (db) => getDocs(collection(db, 'rentStatistics')),
+    (db) => setDoc(doc(db, 'rentStatistics/rome-flat'), documents[path]),
+    (db) => updateDoc(doc(db, path), { citywide: { median: 100 } }),
+    (db) => deleteDoc(doc(db, path)),
+  ]) {
+    expect(await listAllowedCallers(operation, documents)).toEqual([]);
+  }
 });

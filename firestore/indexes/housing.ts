@@ -8,4 +8,5 @@ export const housingIndexes: IndexDefinition[] = [
     ),
   ),
   defineIndex('housingListings', ['ownerId', 'status', ['createdAt', 'desc']]),
+  defineIndex('housingListings', ['status', 'updatedAt']),
 ];

@@ -1,8 +1,26 @@
 match /housingListings/{listingId} {
-  function getEditableKeys() {
+  function getRequiredKeys() {
     return ['type', 'title', 'description', 'priceMonthly', 'deposit', 'billsIncluded',
       'furnished', 'city', 'area', 'availableFrom', 'availableTo', 'effectiveAvailableTo',
       'photos', 'status', 'updatedAt'];
+  }
+
+  function getEditableKeys() {
+    return getRequiredKeys().concat(['billsMonthly', 'buildingFeesMonthly', 'roomType',
+      'flatmateCount', 'contractType', 'hasLandlordConsent']);
+  }
+
+  function hasValidOptionalFacts(listing) {
+    return (listing.get('billsMonthly', null) == null
+        || (isInteger(listing.billsMonthly, 0, 1000) && !listing.billsIncluded))
+      && (listing.get('buildingFeesMonthly', null) == null
+        || isInteger(listing.buildingFeesMonthly, 0, 1000))
+      && (listing.get('roomType', null) == null
+        || (listing.roomType in ['single', 'shared'] && listing.type != 'flat'))
+      && (listing.get('flatmateCount', null) == null || isInteger(listing.flatmateCount, 0, 12))
+      && listing.get('contractType', null) in [null, 'student', 'temporary', 'standard', 'sublet']
+      && (listing.get('hasLandlordConsent', null) == null
+        || (listing.hasLandlordConsent is bool && listing.type == 'takeover'));
   }
 
   function hasValidDates(listing) {
@@ -22,6 +40,7 @@ match /housingListings/{listingId} {
       && listing.furnished is bool
       && listing.area in getAreaIdsByCity()[listing.city]
       && hasValidDates(listing)
+      && hasValidOptionalFacts(listing)
       && isPhotoList(listing.photos, 1, 8, 'public/' + request.auth.uid)
       && listing.updatedAt == request.time;
   }
@@ -36,7 +55,8 @@ match /housingListings/{listingId} {
   allow list: if isActive() && (resource.data.status == 'active' || isOwnListing());
 
   allow create: if isActive() && isClientId(listingId)
-    && hasExactKeys(request.resource.data, getEditableKeys().concat(['ownerId', 'createdAt']))
+    && request.resource.data.keys().hasAll(getRequiredKeys())
+    && request.resource.data.keys().hasOnly(getEditableKeys().concat(['ownerId', 'createdAt']))
     && isSelf(request.resource.data.ownerId)
     && request.resource.data.status == 'active'
     && request.resource.data.createdAt == request.time
@@ -46,4 +66,8 @@ match /housingListings/{listingId} {
     ? changesOnly(['status', 'updatedAt']) && request.resource.data.updatedAt == request.time
     : resource.data.status != 'hidden' && request.resource.data.status in ['active', 'taken']
       && changesOnly(getEditableKeys()) && isValidListing(request.resource.data));
+}
+
+match /rentStatistics/{statisticsId} {
+  allow get: if isActive();
 }

@@ -30,6 +30,7 @@ export function buildListingDocument(ownerId: string, overrides: ListingOverride
     status = 'active',
     createdAt = Date.now(),
     updatedAt = createdAt,
+    staleReminder,
     ...content
   } = overrides;
   return {
@@ -38,5 +39,12 @@ export function buildListingDocument(ownerId: string, overrides: ListingOverride
     status,
     createdAt: new Date(createdAt),
     updatedAt: new Date(updatedAt),
+    ...(staleReminder && {
+      staleReminder: {
+        ...staleReminder,
+        listingUpdatedAt: new Date(staleReminder.listingUpdatedAt),
+        closesAt: new Date(staleReminder.closesAt),
+      },
+    }),
   };
 }

@@ -28,6 +28,28 @@ test('parses typed values to valid content that survives another edit', () => {
   expect(v.parse(listingFormSchema, toListingFormValues(content))).toEqual(content);
 });
 
+test('optional facts keep zero distinct from blank through another edit', () => {
+  const content = v.parse(listingFormSchema, {
+    ...validValues,
+    buildingFeesMonthly: '0',
+    flatmateCount: ' 0 ',
+  });
+  expect(content).toMatchObject({ billsMonthly: null, buildingFeesMonthly: 0, flatmateCount: 0 });
+  expect(v.parse(listingFormSchema, toListingFormValues(content))).toEqual(content);
+});
+
+test('a hidden field is neither validated nor saved', () => {
+  const hiddenValues = { billsMonthly: 'abc', roomType: 'shared', hasLandlordConsent: true };
+  expect(
+    v.parse(listingFormSchema, {
+      ...validValues,
+      ...hiddenValues,
+      type: 'flat',
+      billsIncluded: true,
+    }),
+  ).toMatchObject({ billsMonthly: null, roomType: null, hasLandlordConsent: null });
+});
+
 test.each([
   [{ title: 'Room' }, { title: 'validation.tooShort' }],
   [{ title: '😀'.repeat(41) }, { title: 'validation.tooLong' }],
@@ -37,6 +59,13 @@ test.each([
   [{ priceMonthly: '49' }, { priceMonthly: 'validation.amountRange' }],
   [{ priceMonthly: '3001' }, { priceMonthly: 'validation.amountRange' }],
   [{ priceMonthly: '400,50' }, { priceMonthly: 'validation.wholeEuros' }],
+  [{ billsMonthly: '1001' }, { billsMonthly: 'validation.amountRange' }],
+  [{ flatmateCount: '13' }, { flatmateCount: 'housing.validation.flatmateCount' }],
+  [{ flatmateCount: '2-3' }, { flatmateCount: 'housing.validation.flatmateCount' }],
+  [
+    { title: '', area: '' },
+    { title: 'validation.tooShort', area: 'housing.validation.areaRequired' },
+  ],
   [{ city: 'cassino' }, { area: 'housing.validation.areaRequired' }],
   [{ type: 'takeover' }, { availableTo: 'housing.validation.endDateRequired' }],
   [{ availableTo: '2027-02-01' }, { availableTo: 'housing.validation.dateOrder' }],

@@ -1,4 +1,7 @@
 export * from './areas';
+export * from './costs';
 export * from './filters';
 export * from './listing';
 export * from './listingForm';
+export * from './rentStatistics';
+export * from './staleness';

@@ -1,3 +1,6 @@
 import type { DailyTask } from '../common/services';
+import { processStaleListings } from './processStaleListings';
+import { updateRentStatistics } from './updateRentStatistics';
 
-export const housingDailyTasks: DailyTask[] = [];
+/** In this order, so that the statistics exclude the listings that were just closed. */
+export const housingDailyTasks: DailyTask[] = [processStaleListings, updateRentStatistics];

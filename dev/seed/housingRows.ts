@@ -1,0 +1,53 @@
+import type { ListingType } from '@cortile/domain';
+import type { ListingOverrides } from './builders/listing';
+
+export type ListingRow = [
+  ownerId: string,
+  type: ListingType,
+  area: string,
+  rent: number,
+  title: string,
+  description: string,
+  overrides?: ListingOverrides,
+];
+
+// prettier-ignore
+export const LISTING_ROWS: ListingRow[] = [
+  ['giulia', 'room', 'rome-san-lorenzo', 480, 'Bright single room near Sapienza', 'Quiet room with a desk and a balcony, eight minutes on foot from the main campus.', { flatmateCount: 3, buildingFeesMonthly: 25 }],
+  ['sofia', 'takeover', 'rome-garbatella', 520, 'Spring semester in a shared flat', 'I leave for Erasmus in Lisbon. Two kind flatmates, a cat, and metro B around the corner.', { flatmateCount: 2, contractType: 'sublet' }],
+  ['luca', 'flat', 'rome-piazza-bologna', 980, 'Bilocale a due passi dalla metro', 'Terzo piano con ascensore, cucina nuova e fibra. Contratto per studenti registrato.', { contractType: 'student' }],
+  ['niccolo', 'room', 'rome-tor-vergata', 410, 'Singola davanti a Ingegneria', 'Appartamento di quattro studenti, due bagni, posto bici in cortile.', { flatmateCount: 3 }],
+  ['yasmin', 'room', 'rome-pigneto', 330, 'Bed in a big double room', 'You would share with a second-year medical student. Tram 5 and metro C are close by.', { roomType: 'shared' }],
+  ['ines', 'room', 'rome-trieste', 720, 'Room with its own bathroom near Luiss', 'Renovated last summer, with air conditioning and a large wardrobe.', { deposit: 2880 }],
+  ['marco', 'room', 'rome-tiburtina', 540, 'Singola luminosa a Casal Bertone', 'Si libera la stanza del mio coinquilino. Casa tranquilla, lavatrice e lavastoviglie.'],
+  ['sofia', 'flat', 'rome-ostiense', 1150, 'Two-room flat by Piramide', 'Good for a couple or two friends. Ten minutes on foot from Roma Tre.'],
+  ['luca', 'takeover', 'rome-san-giovanni', 590, 'Subentro a Re di Roma', 'Mi laureo e lascio la stanza prima della scadenza. Il proprietario è d’accordo.'],
+  ['yasmin', 'room', 'rome-policlinico', 650, 'Large room opposite the Policlinico', 'High ceilings and double glazing. We are two nursing students who keep early hours.', { flatmateCount: 2 }],
+  ['niccolo', 'room', 'rome-tuscolano', 470, 'Stanza con balcone a Numidio Quadrato', 'Metro A sotto casa, mercato rionale a cento metri.'],
+  ['ines', 'flat', 'rome-trastevere', 1350, 'Attic studio in Trastevere', 'Small but full of light, with a view over the roofs. No lift.'],
+  ['giulia', 'room', 'rome-monte-sacro', 500, 'Singola nel verde a Monte Sacro', 'Palazzina con giardino, quindici minuti di metro B1 dalla città universitaria.'],
+  ['luca', 'room', 'rome-centocelle', 430, 'Single room near metro Mirti', 'Three flatmates who cook together on Sundays.', { flatmateCount: 3 }],
+  ['sofia', 'room', 'rome-marconi', 560, 'Singola su viale Marconi', 'Affaccio interno, silenziosa. Scienze e Ingegneria si raggiungono a piedi.'],
+  ['arjun', 'room', 'cassino-folcara', 230, 'Single room by the Folcara campus', 'Five minutes on foot from lectures. International flat, English spoken.'],
+  ['chiara', 'flat', 'cassino-centro', 480, 'Bilocale sul Corso', 'Arredato, con riscaldamento autonomo. La navetta per il campus ferma sotto casa.'],
+  ['davide', 'room', 'cassino-stazione', 170, 'Posto letto vicino alla stazione', 'Camera doppia ampia, comoda per chi torna a casa nel fine settimana.', { roomType: 'shared' }],
+  ['chiara', 'takeover', 'cassino-via-di-biasio', 250, 'Second semester next to Engineering', 'My room is free while I do an internship in Turin. The desk and monitor stay.'],
+  ['arjun', 'room', 'cassino-colosseo', 210, 'Quiet room with a view of the abbey', 'Sunny in the morning. The supermarket and the bus stop are across the road.'],
+  ['ines', 'flat', 'rome-piazza-bologna', 350, 'Studio by Piazza Bologna', 'Newly renovated, with air conditioning and a terrace. Everything is included.', { billsIncluded: true, billsMonthly: null }],
+  ['luca', 'room', 'rome-san-lorenzo', 520, 'Singola in via dei Volsci', 'Secondo piano, affaccio sul cortile: la sera non si sente la movida.'],
+  ['yasmin', 'room', 'rome-san-lorenzo', 550, 'Double bed and a big desk on via Tiburtina', 'The Psychology building is across the street. We cook a lot and share the shopping.'],
+  ['sofia', 'room', 'rome-san-lorenzo', 450, 'Singola piccola allo Scalo', 'Nove metri quadri ben sfruttati, con soppalco. Il tram ferma all’angolo.'],
+  ['niccolo', 'room', 'rome-san-lorenzo', 500, 'Stanza su piazza dell’Immacolata', 'Soffitti alti, cucina abitabile e una libreria da riempire.'],
+  ['ines', 'room', 'rome-san-lorenzo', 640, 'En-suite room by Villa Mercede', 'Top floor with a lift. The windows look onto the park.'],
+  ['luca', 'room', 'rome-san-lorenzo', 530, 'Singola a Porta Tiburtina', 'Dieci minuti a piedi da Termini. Caldaia e infissi nuovi.'],
+  ['yasmin', 'room', 'rome-san-lorenzo', 580, 'Renovated room on via dei Sabelli', 'New mattress, fibre internet and a dishwasher. No smoking indoors.'],
+  ['niccolo', 'flat', 'rome-cinecitta', 780, 'Monolocale vicino ad Anagnina', 'Angolo cottura e balconcino. Gli autobus per Tor Vergata partono dalla metro.'],
+  ['sofia', 'flat', 'rome-san-paolo', 1050, 'Bilocale dietro la basilica', 'Due ambienti separati, adatto a due studenti. Cantina per le bici.'],
+  ['yasmin', 'flat', 'rome-pigneto', 900, 'Ground-floor flat with a patio', 'One bedroom and a lemon tree, on a side street off the pedestrian area.'],
+  ['luca', 'flat', 'rome-appio-latino', 1000, 'Bilocale a Furio Camillo', 'Palazzo con portiere, a cinque minuti dal parco della Caffarella.'],
+  ['chiara', 'room', 'cassino-centro', 250, 'Singola in piazza Labriola', 'Sopra i portici, con balcone. Biblioteca e supermercato a due passi.'],
+  ['davide', 'room', 'cassino-folcara', 220, 'Stanza in via Sant’Angelo', 'Villetta con giardino e posto auto, a piedi fino a Economia.'],
+  ['arjun', 'room', 'cassino-via-di-biasio', 240, 'Room opposite Engineering', 'Cross the road and you are in class. Fast internet and a shared study room.'],
+  ['chiara', 'room', 'cassino-stazione', 280, 'Matrimoniale uso singola con bagno', 'Ristrutturata quest’anno, a tre minuti dai treni per Roma.'],
+  ['davide', 'room', 'cassino-san-bartolomeo', 200, 'Singola a San Bartolomeo', 'Casa semplice e tranquilla, con la fermata della navetta davanti.'],
+];

@@ -1,7 +1,8 @@
-import type { Listing } from '@cortile/domain';
+import { getUnansweredReminder, type Listing } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUserId } from '../../hooks/auth/useUserId';
 import { useStyles } from '../../styles/housing/ListingCard.styles';
 import { formatAvailability, getAreaName } from '../../utils/housing/listingText';
 import { MediaImage } from '../media/MediaImage';
@@ -17,6 +18,7 @@ export const LISTING_CARD_HEIGHT = 262;
 export function ListingCard({ listing }: Readonly<{ listing: Listing }>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOwner = listing.ownerId === useUserId();
   const [coverUrl] = listing.photos;
   return (
     <Card onPress={() => router.push(`/listings/${listing.id}`)}>
@@ -25,6 +27,9 @@ export function ListingCard({ listing }: Readonly<{ listing: Listing }>) {
         <Tag variant="overlay" label={t(`housing.types.${listing.type}`)} />
         {listing.status !== 'active' && (
           <Tag variant="highlight" label={t(`housing.statuses.${listing.status}`)} />
+        )}
+        {isOwner && listing.status === 'active' && getUnansweredReminder(listing) && (
+          <Tag variant="highlight" label={t('housing.stale.title')} />
         )}
       </Row>
       <View style={styles.details}>

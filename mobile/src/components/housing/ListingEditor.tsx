@@ -7,13 +7,14 @@ import { getAreaOptions, getListingTypeOptions } from '../../utils/housing/listi
 import { PhotoField } from '../media/PhotoField';
 import { EditorLayout } from '../ui/EditorLayout';
 import {
-  FormAmountField,
   FormChipField,
   FormDateField,
   FormSelectField,
   FormSwitchField,
   FormTextField,
 } from '../ui/FormFields';
+import { ListingCostFields } from './ListingCostFields';
+import { ListingFactFields } from './ListingFactFields';
 
 /** `listing` is null for a new one. */
 export function ListingEditor({ listing }: Readonly<{ listing: Listing | null }>) {
@@ -37,10 +38,6 @@ export function ListingEditor({ listing }: Readonly<{ listing: Listing | null }>
         placeholder={t('housing.titlePlaceholder')}
         lengthLimit={LISTING_LIMITS.title.max}
       />
-      <FormAmountField form={form} name="priceMonthly" label={t('housing.rent')} />
-      <FormAmountField form={form} name="deposit" label={t('housing.optionalDeposit')} />
-      <FormSwitchField form={form} name="billsIncluded" label={t('housing.billsIncluded')} />
-      <FormSwitchField form={form} name="furnished" label={t('housing.furnished')} />
       <FormChipField form={form} name="city" label={t('common.city')} options={getCityOptions()} />
       <FormSelectField
         form={form}
@@ -48,6 +45,8 @@ export function ListingEditor({ listing }: Readonly<{ listing: Listing | null }>
         label={t('housing.area')}
         options={getAreaOptions(city)}
       />
+      <ListingCostFields form={form} />
+      <FormSwitchField form={form} name="furnished" label={t('housing.furnished')} />
       <FormDateField form={form} name="availableFrom" label={t('housing.availableFrom')} />
       <FormDateField
         form={form}
@@ -64,6 +63,7 @@ export function ListingEditor({ listing }: Readonly<{ listing: Listing | null }>
         lengthLimit={LISTING_LIMITS.description.max}
         multiline
       />
+      <ListingFactFields form={form} type={type} />
     </EditorLayout>
   );
 }

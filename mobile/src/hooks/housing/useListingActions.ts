@@ -8,29 +8,39 @@ import { showToast } from '../../utils/toast';
 import { refreshLists } from '../listCache';
 import { LISTINGS_KEY } from './useListings';
 
+// Confirming keeps the status: the new `updatedAt` is what answers the reminder.
+const STATUS_BY_ACTION = {
+  confirm: 'active',
+  reopen: 'active',
+  markTaken: 'taken',
+  delete: 'deleted',
+} as const;
+
 export function useListingActions(listing: Listing) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { mutate, isPending } = useMutation({
-    mutationFn: (status: 'active' | 'taken' | 'deleted') => setListingStatus(listing.id, status),
-    onSuccess(_result, status) {
+    mutationFn: (action: keyof typeof STATUS_BY_ACTION) =>
+      setListingStatus(listing.id, STATUS_BY_ACTION[action]),
+    onSuccess(_result, action) {
       void refreshLists(queryClient, LISTINGS_KEY);
-      showToast(t(`housing.statusChanged.${status}`));
-      if (status === 'deleted') navigateBack();
+      showToast(t(`housing.actionResults.${action}`));
+      if (action === 'delete') navigateBack();
     },
   });
 
   return {
     isPending,
-    markTaken: () => mutate('taken'),
-    reopenListing: () => mutate('active'),
+    markTaken: () => mutate('markTaken'),
+    reopenListing: () => mutate('reopen'),
+    confirmAvailability: () => mutate('confirm'),
     deleteListing: async () => {
       const isConfirmed = await requestConfirmation({
         title: t('housing.deleteTitle'),
         message: t('housing.deleteMessage', { title: listing.title }),
         confirmLabel: t('common.delete'),
       });
-      if (isConfirmed) mutate('deleted');
+      if (isConfirmed) mutate('delete');
     },
   };
 }

@@ -39,3 +39,5 @@ export function useListingEditor(listing: Listing | null) {
     },
   });
 }
+
+export type ListingForm = ReturnType<typeof useListingEditor>['form'];

@@ -1,3 +1,5 @@
+import { housingGuide } from './housingGuide';
+
 export const housing = {
   listing: 'Listing',
   post: 'Post a place',
@@ -19,10 +21,11 @@ export const housing = {
     hidden: 'This listing is hidden. Only you can see it.',
     deleted: 'This listing was deleted.',
   },
-  statusChanged: {
-    active: 'Listing reopened',
-    taken: 'Marked as taken',
-    deleted: 'Listing deleted',
+  actionResults: {
+    confirm: 'Thanks! Your listing stays up',
+    reopen: 'Listing reopened',
+    markTaken: 'Marked as taken',
+    delete: 'Listing deleted',
   },
   sort: 'Sort',
   sorts: {
@@ -77,7 +80,85 @@ export const housing = {
   reopen: 'Reopen listing',
   deleteTitle: 'Delete this listing?',
   deleteMessage: '“{{title}}” and its photos will be removed for good.',
+  unspecified: 'Not stated',
+  roomTypes: { single: 'Single', shared: 'Shared' },
+  contractTypes: {
+    student: { label: 'Student', description: 'Per studenti universitari: 6 to 36 months' },
+    temporary: { label: 'Temporary', description: 'Transitorio: up to 18 months' },
+    standard: { label: 'Long-term', description: '4 + 4 years, or 3 + 2 at a regulated rent' },
+    sublet: { label: 'Sublet', description: 'Subaffitto: you rent from the tenant' },
+  },
+  facts: {
+    title: 'Good to know',
+    hint: 'All optional, but students will ask.',
+    roomType: 'Bedroom',
+    flatmates: 'Flatmates',
+    flatmatesHint: 'How many other people will live there.',
+    contract: 'Contract',
+    landlordConsent: 'Landlord agrees',
+    notYet: 'Not yet',
+  },
+  costs: {
+    title: 'The true cost',
+    rent: 'Rent',
+    bills: 'Bills',
+    included: 'Included',
+    billsField: 'Bills per month (optional)',
+    billsHint: 'What the new tenant will pay for power, gas, water and internet, on average.',
+    buildingFees: 'Building fees',
+    buildingFeesField: 'Building fees per month (optional)',
+    buildingFeesHint: 'The condominio. Enter 0 if there is nothing extra to pay.',
+    monthlyTotal: 'Total per month',
+    moveInTotal: 'To move in',
+    atLeast: 'at least {{amount}}',
+    moveInHint: 'The first month plus the deposit, before any agency or registration fee.',
+    incompleteHint: 'Some costs aren’t stated, so the real total may be higher.',
+  },
+  depositCap: {
+    title: 'Deposit above the legal cap',
+    message:
+      'Italian law caps a deposit at three months’ rent, here {{max}} (Law 392/1978, article 11).',
+  },
+  comparison: {
+    title: 'Is the rent fair?',
+    levels: {
+      suspicious: '{{rent}} is far below the usual range.',
+      low: '{{rent}} is below the usual range.',
+      typical: '{{rent}} is in the usual range.',
+      high: '{{rent}} is above the usual range.',
+    },
+    range: '{{location}}: usually {{range}}, among {{sample}} on Cortile.',
+    cities: { cassino: 'All of Cassino', rome: 'All of Rome' },
+    samples: {
+      room: '{{sampleSize, number}} rooms',
+      flat: '{{sampleSize, number}} flats',
+      takeover: '{{sampleSize, number}} takeovers',
+    },
+    sharedRoomHint: 'That counts single rooms too, which tend to cost more.',
+    chart: 'Chart of similar rents. This place costs {{rent}}; the median is {{median}}.',
+    median: 'Median {{median}}',
+    lower: 'Cheaper',
+    higher: 'Pricier',
+  },
+  lowRent: {
+    title: 'Unusually low rent',
+    message:
+      'Similar places ask about {{median}}. Scams often start with a bargain, so see it before you pay anything.',
+    ownerMessage:
+      'Similar places ask about {{median}}, so students see a caution. Check that this is the price for a whole month.',
+  },
+  stale: {
+    title: 'Still available?',
+    message:
+      'Nothing has changed here for a month. Without an answer, we’ll mark it taken on {{date}}.',
+    confirm: 'Yes, still available',
+    closedTitle: 'We marked this listing taken',
+    closedMessage:
+      'We asked if it was still available and didn’t hear back. If it is, reopen it below.',
+  },
+  guide: housingGuide,
   validation: {
+    flatmateCount: 'Enter a whole number from {{min}} to {{max}}.',
     areaRequired: 'Choose an area.',
     endDateRequired: 'A takeover needs an end date.',
     dateOrder: 'The end date must be after the start date.',

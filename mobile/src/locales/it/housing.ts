@@ -1,4 +1,5 @@
 import type { housing as english } from '../en/housing';
+import { housingGuide } from './housingGuide';
 
 export const housing: typeof english = {
   listing: 'Annuncio',
@@ -21,10 +22,11 @@ export const housing: typeof english = {
     hidden: 'Questo annuncio è nascosto. Lo vedi solo tu.',
     deleted: 'Questo annuncio è stato eliminato.',
   },
-  statusChanged: {
-    active: 'Annuncio riaperto',
-    taken: 'Segnato come affittato',
-    deleted: 'Annuncio eliminato',
+  actionResults: {
+    confirm: 'Grazie! L’annuncio resta online',
+    reopen: 'Annuncio riaperto',
+    markTaken: 'Segnato come affittato',
+    delete: 'Annuncio eliminato',
   },
   sort: 'Ordina',
   sorts: {
@@ -79,7 +81,86 @@ export const housing: typeof english = {
   reopen: 'Riapri annuncio',
   deleteTitle: 'Eliminare l’annuncio?',
   deleteMessage: '“{{title}}” e le sue foto saranno eliminati per sempre.',
+  unspecified: 'Non indicato',
+  roomTypes: { single: 'Singola', shared: 'Condivisa' },
+  contractTypes: {
+    student: { label: 'Per studenti', description: 'Per universitari fuori sede: da 6 a 36 mesi' },
+    temporary: { label: 'Transitorio', description: 'Per esigenze temporanee: fino a 18 mesi' },
+    standard: { label: '4+4 o 3+2', description: '4 + 4 anni, o 3 + 2 a canone concordato' },
+    sublet: { label: 'Subaffitto', description: 'Affitti dall’inquilino, non dal proprietario' },
+  },
+  facts: {
+    title: 'Da sapere',
+    hint: 'È tutto facoltativo, ma te lo chiederanno.',
+    roomType: 'Camera',
+    flatmates: 'Coinquilini',
+    flatmatesHint: 'Quante altre persone vivranno in casa.',
+    contract: 'Contratto',
+    landlordConsent: 'Proprietario d’accordo',
+    notYet: 'Non ancora',
+  },
+  costs: {
+    title: 'Quanto costa davvero',
+    rent: 'Affitto',
+    bills: 'Bollette',
+    included: 'Incluse',
+    billsField: 'Bollette al mese (facoltative)',
+    billsHint: 'Quanto pagherà in media chi entra per luce, gas, acqua e internet.',
+    buildingFees: 'Condominio',
+    buildingFeesField: 'Condominio al mese (facoltativo)',
+    buildingFeesHint: 'Scrivi 0 se non c’è nulla da pagare in più.',
+    monthlyTotal: 'Totale al mese',
+    moveInTotal: 'Per entrare',
+    atLeast: 'almeno {{amount}}',
+    moveInHint:
+      'Il primo mese più la cauzione, escluse eventuali spese di agenzia o di registrazione.',
+    incompleteHint: 'Alcune spese non sono indicate: il totale può essere più alto.',
+  },
+  depositCap: {
+    title: 'Cauzione oltre il limite di legge',
+    message:
+      'La legge limita la cauzione a tre mensilità, qui {{max}} (legge 392/1978, articolo 11).',
+  },
+  comparison: {
+    title: 'Il prezzo è giusto?',
+    levels: {
+      suspicious: '{{rent}} è molto meno del solito.',
+      low: '{{rent}} è meno del solito.',
+      typical: '{{rent}} è nella norma.',
+      high: '{{rent}} è più del solito.',
+    },
+    range: '{{location}}: di solito {{range}}, tra {{sample}} su Cortile.',
+    cities: { cassino: 'Tutta Cassino', rome: 'Tutta Roma' },
+    samples: {
+      room: '{{sampleSize, number}} stanze',
+      flat: '{{sampleSize, number}} case',
+      takeover: '{{sampleSize, number}} subentri',
+    },
+    sharedRoomHint: 'Sono comprese le singole, che in genere costano di più.',
+    chart: 'Grafico degli affitti simili. Questo alloggio costa {{rent}}; la mediana è {{median}}.',
+    median: 'Mediana {{median}}',
+    lower: 'Meno cari',
+    higher: 'Più cari',
+  },
+  lowRent: {
+    title: 'Affitto insolitamente basso',
+    message:
+      'Alloggi simili costano circa {{median}}. Le truffe partono spesso da un affare: non pagare nulla prima di una visita.',
+    ownerMessage:
+      'Alloggi simili costano circa {{median}}, quindi chi legge vede un avviso. Controlla che sia il prezzo di un mese intero.',
+  },
+  stale: {
+    title: 'Ancora disponibile?',
+    message:
+      'L’annuncio non cambia da un mese. Senza risposta, {{date}} lo segneremo come affittato.',
+    confirm: 'Sì, è disponibile',
+    closedTitle: 'Lo abbiamo segnato come affittato',
+    closedMessage:
+      'Ti abbiamo chiesto se era ancora disponibile, senza risposta. Se lo è, riaprilo qui sotto.',
+  },
+  guide: housingGuide,
   validation: {
+    flatmateCount: 'Scrivi un numero intero da {{min}} a {{max}}.',
     areaRequired: 'Scegli una zona.',
     endDateRequired: 'Per un subentro serve la data di fine.',
     dateOrder: 'La data di fine deve venire dopo quella di inizio.',

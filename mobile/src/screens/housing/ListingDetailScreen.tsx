@@ -1,7 +1,13 @@
 import type { Listing } from '@cortile/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { CostBreakdown } from '../../components/housing/CostBreakdown';
+import { DepositCapNotice } from '../../components/housing/DepositCapNotice';
 import { ListingFacts } from '../../components/housing/ListingFacts';
 import { ListingOwnerActions } from '../../components/housing/ListingOwnerActions';
+import { ListingStatusNotice } from '../../components/housing/ListingStatusNotice';
+import { LowRentNotice } from '../../components/housing/LowRentNotice';
+import { RentComparison } from '../../components/housing/RentComparison';
 import { RentLine } from '../../components/housing/RentLine';
 import { UserCard } from '../../components/profile/UserCard';
 import { AppText } from '../../components/ui/AppText';
@@ -32,6 +38,9 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
         icon="shield-checkmark"
         title={t('housing.safetyTitle')}
         message={t('housing.safetyMessage')}
+        actions={[
+          { label: t('housing.guide.title'), onPress: () => router.push('/renting-guide') },
+        ]}
       />
       {isOwner ? (
         <ListingOwnerActions listing={listing} />
@@ -51,13 +60,7 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
       actions={<MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />}
       footer={footer}
     >
-      {listing.status !== 'active' && (
-        <Notice
-          variant="neutral"
-          icon="information-circle"
-          title={t(`housing.statusNotices.${listing.status}`)}
-        />
-      )}
+      <ListingStatusNotice listing={listing} isOwner={isOwner} />
       <Column gap={4}>
         <RentLine listing={listing} variant="title" />
         <AppText role="heading" variant="heading">
@@ -71,9 +74,13 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
           </AppText>
         </Row>
       </Column>
+      <LowRentNotice listing={listing} isOwner={isOwner} />
+      <DepositCapNotice priceMonthly={listing.priceMonthly} deposit={listing.deposit} />
       <ListingFacts listing={listing} />
       {listing.description !== '' && <AppText selectable>{listing.description}</AppText>}
       <UserCard userId={listing.ownerId} />
+      <CostBreakdown listing={listing} />
+      <RentComparison listing={listing} />
     </DetailLayout>
   );
 }

@@ -1,4 +1,9 @@
 import {
+  MAX_VIDEO_DURATION_SEC,
+  MAX_VOICE_DURATION_SEC,
+  PHOTO_ASPECT_RATIO,
+} from '@cortile/domain';
+import {
   collection,
   deleteDoc,
   doc,
@@ -92,4 +97,55 @@ test.each([
   await seedDocuments(documents);
   expect(await isAllowed(createMessage(getDatabase('owner'), 'owner'))).toBe(false);
   expect(await isAllowed(getDoc(doc(getDatabase('owner'), MESSAGE_PATH)))).toBe(true);
+});
+
+const DIRECTORY = 'memory://conversations/owner/thread';
+const PHOTO = {
+  type: 'photo',
+  mediaUrl: `${DIRECTORY}/a.jpg`,
+  aspectRatio: PHOTO_ASPECT_RATIO.min,
+};
+const VIDEO = {
+  type: 'video',
+  mediaUrl: `${DIRECTORY}/a.mp4`,
+  durationSec: MAX_VIDEO_DURATION_SEC,
+};
+const VOICE = {
+  type: 'voice',
+  mediaUrl: `${DIRECTORY}/a.m4a`,
+  durationSec: MAX_VOICE_DURATION_SEC,
+};
+
+test.each([
+  ['the narrowest photo', true, PHOTO],
+  ['the widest photo', true, { ...PHOTO, aspectRatio: PHOTO_ASPECT_RATIO.max }],
+  ['the longest video', true, VIDEO],
+  ['a QuickTime video', true, { ...VIDEO, mediaUrl: `${DIRECTORY}/a.mov` }],
+  ['the longest voice note', true, VOICE],
+  ['an aspect ratio out of range', false, { ...PHOTO, aspectRatio: 0.01 }],
+  ['a longer video', false, { ...VIDEO, durationSec: MAX_VIDEO_DURATION_SEC + 1 }],
+  ['a longer voice note', false, { ...VOICE, durationSec: MAX_VOICE_DURATION_SEC + 1 }],
+  ['a file of another type', false, { ...VOICE, mediaUrl: VIDEO.mediaUrl }],
+  [
+    "the recipient's file",
+    false,
+    { ...PHOTO, mediaUrl: 'memory://conversations/recipient/thread/a.jpg' },
+  ],
+  [
+    "another thread's file",
+    false,
+    { ...PHOTO, mediaUrl: 'memory://conversations/owner/other/a.jpg' },
+  ],
+  ['an external URL', false, { ...PHOTO, mediaUrl: 'https://example.com/a.jpg' }],
+  ['a photo with text', false, { ...PHOTO, text: 'Hello' }],
+  ['an unknown type', false, { ...PHOTO, type: 'sticker' }],
+])('a message with %s is allowed: %s', async (_name, expected, content) => {
+  const request = setDoc(doc(getDatabase('owner'), CONVERSATION_PATH, 'messages/second'), {
+    clientId: 'second',
+    conversationId: 'thread',
+    senderId: 'owner',
+    createdAt: serverTimestamp(),
+    ...content,
+  });
+  expect(await isAllowed(request)).toBe(expected);
 });

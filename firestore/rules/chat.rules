@@ -16,16 +16,36 @@ match /conversations/{conversationId} {
         && get(/databases/$(database)/documents/users/$(recipientId)).data.status == 'active';
     }
 
-    function isValidMessage(message) {
+    function hasContentKeys(message, keys) {
       return hasExactKeys(message,
-          ['clientId', 'conversationId', 'senderId', 'type', 'text', 'createdAt'])
-        && isClientId(clientId)
+        ['clientId', 'conversationId', 'senderId', 'type', 'createdAt'].concat(keys));
+    }
+
+    function isAttachment(message, metadataKey, extensions) {
+      return hasContentKeys(message, ['mediaUrl', metadataKey])
+        && message.mediaUrl.matches('[a-z]{1,10}://conversations/' + request.auth.uid + '/'
+          + conversationId + '/[A-Za-z0-9_-]{1,64}[.](' + extensions + ')');
+    }
+
+    function isValidContent(message) {
+      return (message.type == 'text' && hasContentKeys(message, ['text'])
+          && isText(message.text, 1, 4000))
+        || (message.type == 'photo' && isAttachment(message, 'aspectRatio', 'jpg')
+          && message.aspectRatio is number
+          && message.aspectRatio >= 0.75 && message.aspectRatio <= 2)
+        || (message.type == 'video' && isAttachment(message, 'durationSec', 'mp4|mov')
+          && isInteger(message.durationSec, 1, 60))
+        || (message.type == 'voice' && isAttachment(message, 'durationSec', 'm4a')
+          && isInteger(message.durationSec, 1, 120));
+    }
+
+    function isValidMessage(message) {
+      return isClientId(clientId)
         && message.clientId == clientId
         && message.conversationId == conversationId
         && isSelf(message.senderId)
-        && message.type == 'text'
-        && isText(message.text, 1, 4000)
-        && message.createdAt == request.time;
+        && message.createdAt == request.time
+        && isValidContent(message);
     }
 
     allow read: if isActive() && request.auth.uid in getMemberIds();

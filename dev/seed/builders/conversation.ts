@@ -1,16 +1,18 @@
-import { MINUTE_MS, type CallableInput } from '@cortile/domain';
+import { MINUTE_MS, type CallableInput, type MessageContent } from '@cortile/domain';
 import { fetchConversationTarget } from '@cortile/functions/src/chat/conversationTarget';
 import { ensureConversation } from '@cortile/functions/src/chat/ensureConversation';
 import type { Firestore } from 'firebase-admin/firestore';
 
+/** A string as `content` makes a text message. */
 export function buildMessageDocument(
   conversationId: string,
   clientId: string,
   senderId: string,
-  text: string,
+  content: string | MessageContent,
   createdAt = Date.now(),
 ) {
-  return { clientId, conversationId, senderId, type: 'text', text, createdAt: new Date(createdAt) };
+  const fields = typeof content === 'string' ? { type: 'text', text: content } : content;
+  return { clientId, conversationId, senderId, ...fields, createdAt: new Date(createdAt) };
 }
 
 /** Starts a conversation as `creatorId` would, with one message a minute up to now. */
@@ -18,7 +20,7 @@ export async function createConversation(
   db: Firestore,
   creatorId: string,
   input: CallableInput<'getOrCreateConversation'>,
-  messages: readonly (readonly [senderId: string, text: string])[] = [],
+  messages: readonly (readonly [senderId: string, content: string | MessageContent])[] = [],
 ): Promise<string> {
   const { recipientId, ...target } = await fetchConversationTarget(db, input);
   const conversationId = await ensureConversation(db, {
@@ -28,12 +30,12 @@ export async function createConversation(
     visibleToIds: [creatorId],
   });
   const batch = db.batch();
-  for (const [index, [senderId, text]] of messages.entries()) {
+  for (const [index, [senderId, content]] of messages.entries()) {
     const clientId = `message-${index}`;
     const createdAt = Date.now() - (messages.length - index) * MINUTE_MS;
     batch.set(
       db.doc(`conversations/${conversationId}/messages/${clientId}`),
-      buildMessageDocument(conversationId, clientId, senderId, text, createdAt),
+      buildMessageDocument(conversationId, clientId, senderId, content, createdAt),
     );
   }
   await batch.commit();

@@ -1,9 +1,13 @@
+import type { Listing } from '../housing';
+import type { MarketItem } from '../market';
 import type { MessagePreview } from './message';
 
 /** Counting stops here, which bounds the cost of a count; the app shows "99+". */
 export const MAX_UNREAD_COUNT = 100;
 
 export type ConversationContextType = 'none' | 'listing' | 'item';
+
+export const CONTEXT_COLLECTIONS = { listing: 'housingListings', item: 'marketItems' } as const;
 
 /** A copy of the listing or item, so that the chat header outlives it. */
 export type ConversationContext = { title: string; photo: string | null; priceCents: number };
@@ -30,6 +34,11 @@ export type ConversationIdentity = Pick<Conversation, 'memberIds' | 'contextType
 export function buildConversationId(identity: ConversationIdentity): string {
   const { memberIds, contextType, contextId } = identity;
   return [...[...memberIds].sort(), contextType, ...(contextId ? [contextId] : [])].join('_');
+}
+
+export function buildConversationContext(record: Listing | MarketItem): ConversationContext {
+  const priceCents = 'priceMonthly' in record ? record.priceMonthly * 100 : record.price;
+  return { title: record.title, photo: record.photos[0] ?? null, priceCents };
 }
 
 export function getOtherMemberId(

@@ -1,6 +1,8 @@
 export const MESSAGE_TEXT_LENGTH = { min: 1, max: 4000 } as const;
 export const MAX_VIDEO_DURATION_SEC = 60;
 export const MAX_VOICE_DURATION_SEC = 120;
+/** A photo's bubble crops anything narrower or wider. */
+export const PHOTO_ASPECT_RATIO = { min: 0.75, max: 2 } as const;
 
 /** Content that is complete in the message document, with no file to upload. */
 export type InlineContent = { type: 'text'; text: string };

@@ -2,9 +2,15 @@ import * as v from 'valibot';
 
 const MEGABYTE = 1024 * 1024;
 
+export const MAX_VIDEO_MEGABYTES = 50;
+export const MAX_VIDEO_BYTES = MAX_VIDEO_MEGABYTES * MEGABYTE;
+
 /** The extension of a key fixes the content type and size limit of its upload. */
 export const MEDIA_FORMATS = {
   jpg: { contentType: 'image/jpeg', maxBytes: 5 * MEGABYTE },
+  m4a: { contentType: 'audio/mp4', maxBytes: 5 * MEGABYTE },
+  mov: { contentType: 'video/quicktime', maxBytes: MAX_VIDEO_BYTES },
+  mp4: { contentType: 'video/mp4', maxBytes: MAX_VIDEO_BYTES },
 } as const;
 
 export type MediaExtension = keyof typeof MEDIA_FORMATS;

@@ -1,8 +1,10 @@
 import { buildMessageDocument } from '../../../dev/seed/builders/conversation';
+import { buildItemDocument } from '../../../dev/seed/builders/item';
 import { buildListingDocument } from '../../../dev/seed/builders/listing';
 import { getOutcome, setUpFunctions } from '../support/functionsHarness';
 
-const { callFunction, createUser, db, functions, getCreateEvent, getData } = setUpFunctions();
+const { callFunction, createUser, db, functions, getCreateEvent, getData, uploadFile } =
+  setUpFunctions();
 
 const openConversation = (userId = 'student') =>
   callFunction('getOrCreateConversation', userId, { contextType: 'listing', contextId: 'room' });
@@ -64,3 +66,45 @@ test('repeated and late events leave the unread count and last message right', a
   });
   expect(await getOutcome(markRead('stranger', 'c'))).toBe('not_allowed');
 });
+
+test('an item conversation goes to the seller, unless the item is hidden', async () => {
+  const input = { contextType: 'item', contextId: 'lamp' };
+  await db.doc('marketItems/lamp').set(buildItemDocument('poster', { status: 'reserved' }));
+  const { conversationId } = await callFunction('getOrCreateConversation', 'student', input);
+  expect(await getData(`conversations/${conversationId}`)).toMatchObject({
+    memberIds: ['student', 'poster'],
+    context: { title: 'Desk lamp', priceCents: 40_00 },
+  });
+
+  await db.doc('marketItems/lamp').update({ status: 'hidden' });
+  expect(await getOutcome(callFunction('getOrCreateConversation', 'stranger', input))).toBe(
+    'not_found',
+  );
+});
+
+test.each(['jpg', 'mp4', 'mov', 'm4a'])(
+  "a message's .%s file is kept, and only members can fetch it",
+  async (extension) => {
+    const { conversationId } = await openConversation();
+    const mediaUrl = await uploadFile(
+      'student',
+      `conversations/student/${conversationId}/a.${extension}`,
+    );
+    const path = `conversations/${conversationId}/messages/a`;
+    await db
+      .doc(path)
+      .set({ conversationId, senderId: 'student', type: 'video', mediaUrl, createdAt: new Date() });
+    await functions.onMessageCreated.run(await getCreateEvent(path));
+
+    const { docs: uploads } = await db.collection('uploads').get();
+    expect(uploads.map((upload) => upload.get('expiresAt'))).toEqual([null]);
+    expect((await getData(`conversations/${conversationId}`)).lastMessage).toMatchObject({
+      type: 'video',
+      text: '',
+    });
+    const outcomes = ['student', 'poster', 'stranger'].map((userId) =>
+      getOutcome(callFunction('getMediaDownloadUrls', userId, { urls: [mediaUrl] })),
+    );
+    expect(await Promise.all(outcomes)).toEqual(['ok', 'ok', 'not_allowed']);
+  },
+);

@@ -1,32 +1,42 @@
 import type { Conversation } from '@cortile/domain';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useContextSummary } from '../../hooks/chat/useContextSummary';
 import { useStyles } from '../../styles/chat/ContextCard.styles';
-import { formatCents } from '../../utils/format';
 import { MediaImage } from '../media/MediaImage';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
+import { Tag } from '../ui/Tag';
 
 export function ContextCard({ conversation }: Readonly<{ conversation: Conversation }>) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { context, contextId } = conversation;
-  if (!context) return null;
+  const summary = useContextSummary(conversation);
+  if (!summary) return null;
+  const { title, description, icon, photo, path, statusTag } = summary;
   return (
-    <Card onPress={() => router.push(`/listings/${contextId}`)} style={styles.card}>
+    <Card onPress={path ? () => router.push(path) : undefined} style={styles.card}>
       <Row gap={8} padding={8}>
-        {context.photo !== null && <MediaImage url={context.photo} style={styles.photo} />}
+        {photo ? (
+          <MediaImage url={photo} style={styles.photo} />
+        ) : (
+          <View style={[styles.photo, styles.placeholder]}>
+            <Icon name={icon} color="textMuted" />
+          </View>
+        )}
         <Column grow>
           <AppText variant="bodyBold" numberOfLines={1}>
-            {context.title}
+            {title}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatCents(context.priceCents)} {t('housing.perMonth')}
-          </AppText>
+          <Row gap={6} wrap>
+            <AppText variant="caption" color="textMuted">
+              {description}
+            </AppText>
+            {statusTag && <Tag {...statusTag} />}
+          </Row>
         </Column>
-        <Icon name="chevron-forward" size={20} />
+        {!!path && <Icon name="chevron-forward" size={20} />}
       </Row>
     </Card>
   );

@@ -3,7 +3,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUserId } from '../../hooks/auth/useUserId';
+import { useContextSummary } from '../../hooks/chat/useContextSummary';
+import { useOutboxEntries } from '../../hooks/chat/useOutbox';
 import { useProfile } from '../../hooks/profile/useProfile';
+import { getPreviewText } from '../../utils/chat/messageText';
 import { formatTimestamp } from '../../utils/format';
 import { Avatar } from '../profile/Avatar';
 import { UserName } from '../profile/UserName';
@@ -11,13 +14,27 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
 import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Tag } from '../ui/Tag';
 
 export function ConversationRow({ conversation }: Readonly<{ conversation: Conversation }>) {
   const { t } = useTranslation();
   const userId = useUserId();
   const profile = useProfile(getOtherMemberId(conversation, userId));
-  const { id, context, lastMessage, lastMessageAt, unread } = conversation;
+  const context = useContextSummary(conversation);
+  const { id, lastMessage, lastMessageAt, unread } = conversation;
+  const unsentEntries = useOutboxEntries(id).filter(({ status }) => status !== 'sent');
+  const hasFailure = unsentEntries.some(({ status }) => status === 'failed');
   const unreadCount = unread[userId] ?? 0;
+
+  function getPreview(): string {
+    const entry = unsentEntries.at(-1);
+    const message = entry ? { ...entry.content, senderId: userId } : lastMessage;
+    if (!message) return t('chat.noMessages');
+    const text = getPreviewText(message);
+    return message.senderId === userId ? t('chat.ownPreview', { text }) : text;
+  }
+
   return (
     <Card onPress={() => router.push(`/chats/${id}`)}>
       <Row gap={12} padding={12}>
@@ -30,9 +47,13 @@ export function ConversationRow({ conversation }: Readonly<{ conversation: Conve
             </AppText>
           </Row>
           {context && (
-            <AppText variant="caption" color="accentText" numberOfLines={1}>
-              {context.title}
-            </AppText>
+            <Row gap={4}>
+              <Icon name={context.icon} size={13} color="accentText" />
+              <AppText variant="caption" color="accentText" numberOfLines={1} grow>
+                {context.title}
+              </AppText>
+              {context.statusTag && <Tag {...context.statusTag} />}
+            </Row>
           )}
           <Row gap={8}>
             <AppText
@@ -41,8 +62,13 @@ export function ConversationRow({ conversation }: Readonly<{ conversation: Conve
               numberOfLines={1}
               grow
             >
-              {lastMessage?.text ?? t('chat.noMessages')}
+              {getPreview()}
             </AppText>
+            {unsentEntries.length > 0 && (
+              <AppText variant="captionBold" color={hasFailure ? 'error' : 'textMuted'}>
+                {t(hasFailure ? 'chat.statuses.failed' : 'chat.statuses.sending')}
+              </AppText>
+            )}
             {unreadCount > 0 && (
               <View role="img" aria-label={t('chat.unreadCount', { count: unreadCount })}>
                 <CountBadge count={unreadCount} maxCount={MAX_UNREAD_COUNT - 1} />

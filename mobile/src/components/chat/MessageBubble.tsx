@@ -1,22 +1,56 @@
-import type { Message } from '@cortile/domain';
-import { View } from 'react-native';
-import { useUserId } from '../../hooks/auth/useUserId';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { useStyles } from '../../styles/chat/MessageBubble.styles';
-import { formatTimestamp } from '../../utils/format';
+import type { ThreadMessage } from '../../types/chat';
+import { formatMessageStatus } from '../../utils/chat/messageText';
 import { AppText } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
 import { ToneScope } from '../ui/ThemeProvider';
+import { DeliveryFailure } from './DeliveryFailure';
+import { MessageBody } from './MessageBody';
+import { MessageMenuButton } from './MessageMenuButton';
+import type { MessageSelection } from './MessageOverlay';
 
-export function MessageBubble({ message }: Readonly<{ message: Message }>) {
+type Props = Readonly<{ message: ThreadMessage; onSelect: (selection: MessageSelection) => void }>;
+
+export function MessageBubble({ message, onSelect }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const isOwn = message.senderId === useUserId();
+  const hasMenu = useMessageActions(message).length > 0;
+  const isOwn = message.status !== 'received';
+  const handleOpenMenu = hasMenu
+    ? () => onSelect({ messageId: message.id, view: 'menu' })
+    : undefined;
   return (
-    <View style={[styles.bubble, isOwn ? styles.sent : styles.received]}>
-      <ToneScope tone={isOwn ? 'primary' : 'default'}>
-        <AppText selectable>{message.type === 'text' && message.text}</AppText>
-        <AppText variant="caption" color="textMuted" align="right">
-          {formatTimestamp(message.createdAt)}
-        </AppText>
-      </ToneScope>
+    <View role="article" style={styles.message}>
+      <View style={[styles.row, isOwn && styles.ownRow]}>
+        {/* Not a control for assistive technology, because the body can contain one. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onLongPress={handleOpenMenu}
+          style={[styles.bubble, isOwn ? styles.sent : styles.received]}
+        >
+          <ToneScope tone={isOwn ? 'primary' : 'default'}>
+            <MessageBody
+              message={message}
+              onPress={() => onSelect({ messageId: message.id, view: 'attachment' })}
+              onLongPress={handleOpenMenu}
+            />
+            {message.status === 'sending' && message.progress !== undefined && (
+              <View style={styles.progress}>
+                <ProgressBar label={t('media.uploading')} fraction={message.progress} />
+              </View>
+            )}
+            <AppText variant="caption" color="textMuted" align="right">
+              {formatMessageStatus(message)}
+            </AppText>
+          </ToneScope>
+        </Pressable>
+        {handleOpenMenu && <MessageMenuButton onPress={handleOpenMenu} />}
+      </View>
+      <DeliveryFailure message={message} />
     </View>
   );
 }

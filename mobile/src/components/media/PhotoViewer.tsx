@@ -1,12 +1,13 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStyles } from '../../styles/media/PhotoViewer.styles';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { MediaImage } from './MediaImage';
+import { ViewerModal } from './ViewerModal';
 
 type Props = Readonly<{ photos: readonly string[]; initialIndex?: number; onClose: () => void }>;
 
@@ -20,42 +21,39 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: Props) {
   const total = photos.length;
   const label = t('media.photoPosition', { position: index + 1, total });
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <View style={styles.viewer}>
-        {url !== undefined && (
-          <ReactNativeZoomableView
-            key={url}
-            minZoom={1}
-            maxZoom={4}
-            zoomStep={1}
-            visualTouchFeedbackEnabled={false}
-          >
-            <MediaImage
-              url={url}
-              alt={label}
-              isFullSize
-              contentFit="contain"
-              style={{ width, height }}
-            />
-          </ReactNativeZoomableView>
-        )}
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
-        {total > 1 && (
-          <Row gap={16} style={styles.pager}>
-            <IconButton
-              icon="chevron-back"
-              label={t('media.previousPhoto')}
-              onPress={() => setIndex((index + total - 1) % total)}
-            />
-            <AppText variant="bodyBold" color="onPrimary">{`${index + 1} / ${total}`}</AppText>
-            <IconButton
-              icon="chevron-forward"
-              label={t('media.nextPhoto')}
-              onPress={() => setIndex((index + 1) % total)}
-            />
-          </Row>
-        )}
-      </View>
-    </Modal>
+    <ViewerModal label={label} onClose={onClose}>
+      {url !== undefined && (
+        <ReactNativeZoomableView
+          key={url}
+          minZoom={1}
+          maxZoom={4}
+          zoomStep={1}
+          visualTouchFeedbackEnabled={false}
+        >
+          <MediaImage
+            url={url}
+            alt={label}
+            isFullSize
+            contentFit="contain"
+            style={{ width, height }}
+          />
+        </ReactNativeZoomableView>
+      )}
+      {total > 1 && (
+        <Row gap={16} style={styles.pager}>
+          <IconButton
+            icon="chevron-back"
+            label={t('media.previousPhoto')}
+            onPress={() => setIndex((index + total - 1) % total)}
+          />
+          <AppText variant="bodyBold" color="onPrimary">{`${index + 1} / ${total}`}</AppText>
+          <IconButton
+            icon="chevron-forward"
+            label={t('media.nextPhoto')}
+            onPress={() => setIndex((index + 1) % total)}
+          />
+        </Row>
+      )}
+    </ViewerModal>
   );
 }

@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import type { Conversation } from '@cortile/domain';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import {
   getOrCreateConversation,
@@ -9,9 +10,11 @@ import {
 import { useUserId } from '../auth/useUserId';
 import { useLiveList, useLiveQuery } from '../useLiveQuery';
 
+const CONVERSATIONS_KEY = ['conversations'];
+
 export function useConversations() {
   const userId = useUserId();
-  return useLiveList(['conversations'], (maxCount) => observeConversations(userId, maxCount));
+  return useLiveList(CONVERSATIONS_KEY, (maxCount) => observeConversations(userId, maxCount));
 }
 
 export function useUnreadConversations() {
@@ -22,8 +25,12 @@ export function useUnreadConversationCount(): number {
   return useUnreadConversations().data?.length ?? 0;
 }
 
+/** Starts from the row that the Chats list already holds. */
 export function useConversation(conversationId: string) {
-  return useLiveQuery(['conversation', conversationId], observeConversation(conversationId));
+  const query = useLiveQuery(['conversation', conversationId], observeConversation(conversationId));
+  const rows = useQueryClient().getQueryData<Conversation[]>(CONVERSATIONS_KEY);
+  if (query.data !== undefined) return query;
+  return { ...query, data: rows?.find(({ id }) => id === conversationId) };
 }
 
 export function useOpenConversation() {

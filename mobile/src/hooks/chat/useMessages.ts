@@ -1,44 +1,41 @@
-import type { Conversation } from '@cortile/domain';
+import type { Message } from '@cortile/domain';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { markConversationRead } from '../../services/chat/conversationService';
-import { observeMessages, sendMessage } from '../../services/chat/messageService';
-import { useUserId } from '../auth/useUserId';
+import { useState } from 'react';
+import { fetchOlderMessages, observeRecentMessages } from '../../services/chat/messageService';
+import type { ListState, PageCursor } from '../../types/data';
+import {
+  appendOlderPage,
+  mergeRecentPage,
+  type MessageHistory,
+} from '../../utils/chat/messageHistory';
 import { useIsOnline } from '../useIsOnline';
-import { useLiveList } from '../useLiveQuery';
+import { useLiveQuery } from '../useLiveQuery';
 
-export function useMessages(conversationId: string) {
-  return useLiveList(['messages', conversationId], (maxCount) =>
-    observeMessages(conversationId, maxCount),
-  );
-}
-
-export function useSendMessage(conversationId: string) {
-  const senderId = useUserId();
-  // Resending the text of a failed attempt reuses its clientId, in case that attempt was stored.
-  const lastAttempt = useRef<{ text: string; clientId: string }>(null);
-  return useMutation({
-    async mutationFn(text: string) {
-      if (lastAttempt.current?.text !== text)
-        lastAttempt.current = { text, clientId: randomUUID() };
-      await sendMessage({ ...lastAttempt.current, conversationId, senderId, type: 'text' });
-      lastAttempt.current = null;
-    },
-  });
-}
-
-export function useReadReceipt({ id, lastMessage, unreadByIds }: Conversation): void {
-  const hasUnread = unreadByIds.includes(useUserId());
-  const isFocused = useIsFocused();
+/** Stored messages, newest first. Only the recent ones are live and persisted. */
+export function useMessages(conversationId: string): ListState<Message> & { isLive: boolean } {
   const isOnline = useIsOnline();
-  const lastMessageId = lastMessage?.id;
-  const { mutate } = useMutation({
-    mutationFn: (messageId: string) => markConversationRead(id, messageId),
-    meta: { isSilent: true },
+  const [history, setHistory] = useState<MessageHistory>();
+  const recent = useLiveQuery<Message[]>(['messages', conversationId], (observer) =>
+    observeRecentMessages(conversationId)({
+      ...observer,
+      next(page) {
+        setHistory((current) => mergeRecentPage(current, page));
+        observer.next(page.rows);
+      },
+    }),
+  );
+  const older = useMutation({
+    mutationFn: (cursor: PageCursor) => fetchOlderMessages(conversationId, cursor),
+    onSuccess: (page, cursor) => setHistory((current) => appendOlderPage(current, cursor, page)),
   });
-  useEffect(() => {
-    if (hasUnread && isFocused && isOnline && lastMessageId) mutate(lastMessageId);
-  }, [hasUnread, isFocused, isOnline, lastMessageId, mutate]);
+  const cursor = isOnline ? history?.nextCursor : null;
+  return {
+    ...recent,
+    data: history?.rows ?? recent.data,
+    hasNextPage: !!cursor,
+    isFetchingNextPage: older.isPending,
+    fetchNextPage() {
+      if (cursor && !older.isPending) older.mutate(cursor);
+    },
+  };
 }

@@ -12,6 +12,10 @@ export const auth = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Drafts on this device will be removed.',
+  signOutUnsent_one:
+    '{{count}} message hasn’t been sent yet. Signing out deletes it, along with your drafts.',
+  signOutUnsent_other:
+    '{{count}} messages haven’t been sent yet. Signing out deletes them, along with your drafts.',
   validation: {
     email: 'Enter one email address, like name@example.com.',
     code: 'The code has {{length}} digits.',

@@ -25,6 +25,9 @@ export const media = {
     openSettings: 'Open settings',
   },
   validation: {
+    videoTooLong: 'That video is too long. The limit is {{max}} seconds.',
+    videoTooLarge: 'That video is too large. The limit is {{max}} MB.',
+    videoUnreadable: 'We can’t read that video. Choose an MP4 or MOV file that plays.',
     photoRequired: 'Add at least one photo.',
     tooManyPhotos: 'Use at most {{max}} photos.',
     uploadsIncomplete: 'The photos haven’t finished uploading.',

@@ -14,6 +14,10 @@ export const auth: typeof english = {
   signOut: 'Esci',
   signOutTitle: 'Vuoi uscire?',
   signOutMessage: 'Le bozze su questo dispositivo saranno eliminate.',
+  signOutUnsent_one:
+    '{{count}} messaggio non è ancora stato inviato. Se esci verrà eliminato, insieme alle bozze.',
+  signOutUnsent_other:
+    '{{count}} messaggi non sono ancora stati inviati. Se esci verranno eliminati, insieme alle bozze.',
   validation: {
     email: 'Inserisci un solo indirizzo email, come nome@example.com.',
     code: 'Il codice ha {{length}} cifre.',

@@ -29,6 +29,9 @@ export const media: typeof english = {
     openSettings: 'Apri le impostazioni',
   },
   validation: {
+    videoTooLong: 'Il video è troppo lungo. Il limite è di {{max}} secondi.',
+    videoTooLarge: 'Il video è troppo pesante. Il limite è di {{max}} MB.',
+    videoUnreadable: 'Non riusciamo a leggere il video. Scegli un file MP4 o MOV che si apra.',
     photoRequired: 'Aggiungi almeno una foto.',
     tooManyPhotos: 'Usa al massimo {{max}} foto.',
     uploadsIncomplete: 'Le foto non sono ancora state caricate.',

@@ -1,4 +1,5 @@
-import type { CallableRequest, Conversation } from '@cortile/domain';
+import { CONTEXT_COLLECTIONS } from '@cortile/domain';
+import type { CallableRequest, Conversation, Listing, MarketItem } from '@cortile/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { callFunction } from '../firebase/callFunction';
 import { getCollectionReference, getDocumentReference } from '../firebase/firestore';
@@ -30,6 +31,13 @@ export function observeUnreadConversations(userId: string) {
 
 export function observeConversation(conversationId: string) {
   return observeRecord<Conversation>(getDocumentReference('conversations', conversationId));
+}
+
+/** Null for a conversation that is not about a listing or an item. */
+export function observeContextRecord({ contextType, contextId }: Conversation) {
+  if (contextType === 'none' || contextId === null) return null;
+  const collectionName = CONTEXT_COLLECTIONS[contextType];
+  return observeRecord<Listing | MarketItem>(getDocumentReference(collectionName, contextId));
 }
 
 export async function getOrCreateConversation(target: CallableRequest<'getOrCreateConversation'>) {

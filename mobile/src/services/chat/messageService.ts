@@ -1,20 +1,37 @@
 import type { Message, MessageContent, MessageEnvelope } from '@cortile/domain';
-import { limitToLast, orderBy, query, serverTimestamp } from 'firebase/firestore';
+import { orderBy, query, serverTimestamp } from 'firebase/firestore';
+import type { PageCursor } from '../../types/data';
+import { toAppError } from '../../utils/toAppError';
 import { getCollectionReference, getDocumentReference, runWrite } from '../firebase/firestore';
-import { observeRecords } from '../firebase/queries';
+import { fetchPage, fetchRecord, observeFirstPage } from '../firebase/queries';
 
-/** Emits the newest `maxCount` messages, oldest first. */
-export function observeMessages(conversationId: string, maxCount: number) {
+/** More than fills a tablet, so that opening a thread does not also fetch an older page. */
+export const RECENT_MESSAGE_COUNT = 30;
+
+function buildThreadQuery(conversationId: string) {
   const messages = getCollectionReference('conversations', conversationId, 'messages');
-  return observeRecords<Message>(query(messages, orderBy('createdAt'), limitToLast(maxCount)));
+  return query(messages, orderBy('createdAt', 'desc'));
 }
 
-/** `clientId` is the document id, so a retry finds the first attempt and writes nothing. */
-export function sendMessage(message: MessageEnvelope & MessageContent): Promise<void> {
-  const { conversationId, clientId } = message;
+export function observeRecentMessages(conversationId: string) {
+  return observeFirstPage<Message>(buildThreadQuery(conversationId), RECENT_MESSAGE_COUNT);
+}
+
+export function fetchOlderMessages(conversationId: string, cursor: PageCursor) {
+  return fetchPage<Message>(buildThreadQuery(conversationId), cursor);
+}
+
+/** Idempotent, because `clientId` is the document id. */
+export async function writeMessage(message: MessageEnvelope & MessageContent): Promise<void> {
+  const { conversationId, clientId, senderId } = message;
   const reference = getDocumentReference('conversations', conversationId, 'messages', clientId);
-  return runWrite(async (transaction) => {
-    if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, { ...message, createdAt: serverTimestamp() });
-  });
+  try {
+    await runWrite((transaction) =>
+      transaction.set(reference, { ...message, createdAt: serverTimestamp() }),
+    );
+  } catch (error) {
+    // The rules refuse the repeat of a committed write exactly as they refuse a blocked sender.
+    const isRefused = toAppError(error).code === 'not_allowed';
+    if (!isRefused || (await fetchRecord<Message>(reference))?.senderId !== senderId) throw error;
+  }
 }

@@ -8,6 +8,7 @@ import {
   startAfter,
   type DocumentReference,
   type Query,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type { Page, PageCursor, Subscribe } from '../../types/data';
 
@@ -17,6 +18,13 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function createUnavailableError(): AppError {
   return new AppError('unavailable', 'The listener has no connection to Firestore.');
+}
+
+function toPage<Row extends { id: string }>(
+  docs: QueryDocumentSnapshot[],
+  size: number,
+): Page<Row> {
+  return { rows: docs.map(toRecord<Row>), nextCursor: docs[size - 1] ?? null };
 }
 
 export async function fetchRecord<Row extends { id: string }>(reference: DocumentReference) {
@@ -34,7 +42,7 @@ export async function fetchPage<Row extends { id: string }>(
   const { docs } = await getDocsFromServer(
     query(orderedQuery, ...(cursor ? [startAfter(cursor)] : []), limit(PAGE_SIZE)),
   );
-  return { rows: docs.map(toRecord<Row>), nextCursor: docs[PAGE_SIZE - 1] ?? null };
+  return toPage<Row>(docs, PAGE_SIZE);
 }
 
 /** Emits null for a document that is missing or that the rules no longer let this user read. */
@@ -52,13 +60,25 @@ export function observeRecord<Row extends { id: string }>(
     });
 }
 
-export function observeRecords<Row extends { id: string }>(boundedQuery: Query): Subscribe<Row[]> {
+function observeQuery<Value>(
+  boundedQuery: Query,
+  convertDocuments: (docs: QueryDocumentSnapshot[]) => Value,
+): Subscribe<Value> {
   return (observer) =>
     onSnapshot(boundedQuery, LISTEN_OPTIONS, {
       next(snapshot) {
-        if (!snapshot.metadata.fromCache) observer.next(snapshot.docs.map(toRecord<Row>));
+        if (!snapshot.metadata.fromCache) observer.next(convertDocuments(snapshot.docs));
         else if (snapshot.empty) observer.error(createUnavailableError());
       },
       error: observer.error,
     });
+}
+
+export function observeRecords<Row extends { id: string }>(boundedQuery: Query): Subscribe<Row[]> {
+  return observeQuery(boundedQuery, (docs) => docs.map(toRecord<Row>));
+}
+
+/** Emits the first `size` rows, with a cursor from which `fetchPage` continues. */
+export function observeFirstPage<Row extends { id: string }>(orderedQuery: Query, size: number) {
+  return observeQuery(query(orderedQuery, limit(size)), (docs) => toPage<Row>(docs, size));
 }

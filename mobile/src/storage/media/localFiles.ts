@@ -17,6 +17,19 @@ export async function saveLocalFile(name: string, sourceUri: string): Promise<vo
   await new File(sourceUri).copy(new File(getDirectory(), name));
 }
 
+export function readFileSize(uri: string): Promise<number> {
+  return Promise.resolve(new File(uri).size);
+}
+
+export function readFileBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  return new File(uri).bytes();
+}
+
+export function saveLocalBytes(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  getDirectory().create({ idempotent: true });
+  return Promise.resolve(new File(getDirectory(), name).write(bytes));
+}
+
 export function openLocalFile(name: string): Promise<MediaFile> {
   const file = new File(getDirectory(), name);
   return file.exists

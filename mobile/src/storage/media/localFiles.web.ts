@@ -13,6 +13,18 @@ export async function saveLocalFile(name: string, sourceUri: string): Promise<vo
   await set(name, await (await fetch(sourceUri)).blob(), store);
 }
 
+export async function readFileSize(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}
+
+export async function readFileBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
+export function saveLocalBytes(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  return set(name, new Blob([bytes]), store);
+}
+
 export async function openLocalFile(name: string): Promise<MediaFile> {
   const blob = await get<Blob>(name, store);
   if (!blob) throw new AppError('unreadable_file', `Local file ${name} is missing.`);

@@ -1,7 +1,8 @@
 import { createStyles } from '../createStyles';
-import { GUTTER } from '../theme';
+import { CENTERED, GUTTER } from '../theme';
 
-export const useStyles = createStyles(() => ({
-  card: { marginHorizontal: GUTTER, marginTop: 12 },
+export const useStyles = createStyles(({ colors }) => ({
+  card: { marginHorizontal: GUTTER, marginTop: 12, marginBottom: 4 },
   photo: { width: 52, height: 52, borderRadius: 10 },
+  placeholder: { ...CENTERED, backgroundColor: colors.surfaceMuted },
 }));

@@ -1,21 +1,24 @@
 import { createStyles } from '../createStyles';
-import { GUTTER, RADII } from '../theme';
+import { CENTERED, GUTTER, RADII, TOUCH_TARGET } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
+  message: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ownRow: { flexDirection: 'row-reverse' },
   bubble: {
     maxWidth: '80%',
-    marginHorizontal: GUTTER,
-    marginVertical: 4,
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: RADII.card,
+    cursor: 'auto',
   },
-  sent: { alignSelf: 'flex-end', borderBottomRightRadius: 4, backgroundColor: colors.primary },
+  sent: { borderBottomRightRadius: 4, backgroundColor: colors.primary },
   received: {
-    alignSelf: 'flex-start',
     borderBottomLeftRadius: 4,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  progress: { marginHorizontal: -12, marginVertical: 4 },
+  menuButton: { ...CENTERED, width: TOUCH_TARGET, height: TOUCH_TARGET },
 }));

@@ -3,5 +3,4 @@ import { COLUMN } from '../theme';
 
 export const useStyles = createStyles(() => ({
   thread: { ...COLUMN, flex: 1 },
-  messages: { paddingVertical: 8 },
 }));

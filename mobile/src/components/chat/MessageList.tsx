@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStyles } from '../../styles/chat/MessageList.styles';
+import type { ThreadRow } from '../../types/chat';
+import type { ListState } from '../../types/data';
+import { formatDay } from '../../utils/chat/messageText';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { MessageBubble } from './MessageBubble';
+import { MessageOverlay, type MessageSelection } from './MessageOverlay';
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+const getRowKey = (row: ThreadRow) => row.id;
+const getRowType = (row: ThreadRow) => ('content' in row ? row.content.type : 'day');
+const toMessage = (row: ThreadRow | undefined) => (row && 'content' in row ? row : undefined);
+
+export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> }>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [selection, setSelection] = useState<MessageSelection>();
+  const selectedMessage =
+    selection && toMessage(thread.data?.find(({ id }) => id === selection.messageId));
+
+  // Sending returns to the newest message; receiving leaves a reader where they are.
+  const lastMessage = toMessage(thread.data?.at(-1));
+  const queuedId = ['sending', 'waiting'].includes(lastMessage?.status ?? '') && lastMessage?.id;
+  useEffect(() => {
+    if (queuedId) listRef.current?.scrollToEnd({ animated: false });
+  }, [queuedId]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: ThreadRow }) =>
+      'content' in item ? (
+        <MessageBubble message={item} onSelect={setSelection} />
+      ) : (
+        <AppText variant="caption" color="textMuted" align="center" style={styles.day}>
+          {formatDay(item.dayTimestamp)}
+        </AppText>
+      ),
+    [styles],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={thread.data}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={thread.fetchNextPage}
+        onStartReachedThreshold={0.3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View>
+            {thread.hasNextPage && (
+              <Button
+                variant="text"
+                label={t('chat.loadEarlier')}
+                isLoading={thread.isFetchingNextPage}
+                onPress={thread.fetchNextPage}
+              />
+            )}
+          </View>
+        }
+      />
+      {selectedMessage && (
+        <MessageOverlay
+          message={selectedMessage}
+          view={selection.view}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
+    </>
+  );
+}

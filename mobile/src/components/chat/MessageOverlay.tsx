@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useMessageActions } from '../../hooks/chat/useMessageActions';
+import type { ThreadMessage } from '../../types/chat';
+import { PhotoViewer } from '../media/PhotoViewer';
+import { ActionSheet } from '../ui/ActionSheet';
+import { VideoViewer } from './VideoViewer';
+
+export type MessageSelection = { messageId: string; view: 'menu' | 'attachment' };
+
+type Props = Readonly<{
+  message: ThreadMessage;
+  view: MessageSelection['view'];
+  onClose: () => void;
+}>;
+
+/** A message's menu or full-screen viewer. It is outside the list, whose cells are recycled. */
+export function MessageOverlay({ message, view, onClose }: Props) {
+  const { t } = useTranslation();
+  const actions = useMessageActions(message);
+  const { content } = message;
+  if (view === 'menu')
+    return <ActionSheet title={t('chat.options')} actions={actions} onClose={onClose} />;
+  if (content.type === 'video') return <VideoViewer source={content} onClose={onClose} />;
+  return 'mediaUrl' in content && <PhotoViewer photos={[content.mediaUrl]} onClose={onClose} />;
+}

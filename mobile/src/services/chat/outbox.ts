@@ -1,0 +1,156 @@
+import { AppError, SECOND_MS } from '@cortile/domain';
+import type { ErrorCode, MessageContent, MessageEnvelope, ProgressListener } from '@cortile/domain';
+import type { LocalFile, OutboxEntry, OutgoingMessage } from '../../types/chat';
+import { toAppError } from '../../utils/toAppError';
+import { createOutboxQueue, type OutboxStorage } from './outboxQueue';
+
+/** This many messages of the maximum length fit in one AsyncStorage entry on Android. */
+export const MAX_UNSENT_COUNT = 100;
+export const MAX_ATTEMPT_COUNT = 4;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const PERMANENT_CODES: ErrorCode[] = ['invalid_input', 'not_allowed', 'unreadable_file'];
+
+/** `uploadFile` and `writeMessage` must be idempotent: a lost acknowledgement repeats them. */
+type OutboxOptions = OutboxStorage & {
+  uploadFile: (
+    file: LocalFile,
+    envelope: MessageEnvelope,
+    onProgress: ProgressListener,
+  ) => Promise<string>;
+  deleteFile: (file: LocalFile) => Promise<void>;
+  writeMessage: (message: MessageEnvelope & MessageContent) => Promise<void>;
+  getRetryDelayMs?: (failureCount: number) => number;
+};
+
+export function getBackoffDelayMs(failureCount: number): number {
+  return Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** (failureCount - 1));
+}
+
+/** An unreachable server is retried without limit, so that failure does not count as an attempt. */
+function canRetry(failureCodes: ErrorCode[]): boolean {
+  return (
+    !failureCodes.some((code) => PERMANENT_CODES.includes(code)) &&
+    failureCodes.filter((code) => code !== 'unavailable').length < MAX_ATTEMPT_COUNT
+  );
+}
+
+/**
+ * Stores each message, then delivers it. Conversations are independent; within one, messages go out
+ * one at a time, and a failed message holds the later ones until it is retried or removed.
+ */
+export function createOutbox(options: OutboxOptions) {
+  const { uploadFile, deleteFile, writeMessage, getRetryDelayMs = getBackoffDelayMs } = options;
+  const queue = createOutboxQueue(options);
+  const activeConversationIds = new Set<string>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  // Not persisted: the server removes an unused upload after a week, so a restart uploads again.
+  const attempts = new Map<string, { failureCodes: ErrorCode[]; mediaUrl?: string }>();
+  let isRunning = false;
+
+  function releaseEntry({ clientId, content }: OutboxEntry): void {
+    attempts.delete(clientId);
+    if (!('file' in content)) return;
+    // The file goes last, so that a crash cannot leave a stored entry without its file.
+    queue
+      .waitUntilStored()
+      .then(() => deleteFile(content.file))
+      .catch(options.onStorageError);
+  }
+
+  function scheduleRetry(clientId: string, failureCount: number): void {
+    const timer = setTimeout(() => {
+      retryTimers.delete(clientId);
+      void flushQueue();
+    }, getRetryDelayMs(failureCount));
+    retryTimers.set(clientId, timer);
+  }
+
+  async function deliverEntry(entry: OutboxEntry): Promise<void> {
+    const { clientId, conversationId, senderId } = entry;
+    const envelope = { clientId, conversationId, senderId };
+    const attempt = attempts.get(clientId) ?? { failureCodes: [] };
+    attempts.set(clientId, attempt);
+    const isCancelled = () => !isRunning || !attempts.has(clientId);
+    try {
+      let { content } = entry;
+      if ('file' in content) {
+        const { file, ...metadata } = content;
+        const setProgress = (progress?: number) => queue.setProgress(clientId, progress);
+        attempt.mediaUrl ??= await uploadFile(file, envelope, setProgress).finally(setProgress);
+        if (isCancelled()) return;
+        content = { ...metadata, mediaUrl: attempt.mediaUrl };
+      }
+      await writeMessage({ ...envelope, ...content });
+      queue.updateEntry(clientId, { status: 'sent', content });
+      releaseEntry(entry);
+    } catch (error) {
+      if (isCancelled()) return;
+      const { code, details } = toAppError(error);
+      attempt.failureCodes.push(code);
+      if (canRetry(attempt.failureCodes)) scheduleRetry(clientId, attempt.failureCodes.length);
+      else queue.updateEntry(clientId, { status: 'failed', failure: { code, details } });
+    }
+  }
+
+  /** Starts the first unsent entry of each idle conversation. */
+  async function flushQueue(): Promise<void> {
+    await queue.waitUntilStored();
+    const visitedIds = new Set(activeConversationIds);
+    for (const entry of queue.getUnsentEntries()) {
+      const { clientId, conversationId, status } = entry;
+      if (visitedIds.has(conversationId)) continue;
+      visitedIds.add(conversationId);
+      if (!isRunning || status === 'failed' || retryTimers.has(clientId)) continue;
+      activeConversationIds.add(conversationId);
+      void deliverEntry(entry).then(() => {
+        activeConversationIds.delete(conversationId);
+        return flushQueue();
+      });
+    }
+  }
+
+  function retryMessage(clientId: string): void {
+    attempts.delete(clientId);
+    queue.updateEntry(clientId, { status: 'sending', failure: undefined });
+    void flushQueue();
+  }
+
+  return {
+    store: queue.store,
+    retryMessage,
+    /** Throws when the outbox is full. The promise resolves once the message is stored. */
+    enqueueMessage: (message: OutgoingMessage): Promise<void> => {
+      if (queue.getUnsentEntries().length >= MAX_UNSENT_COUNT) {
+        throw new AppError('rate_limited', `The outbox holds ${MAX_UNSENT_COUNT} entries.`, {
+          reason: 'chat.outboxFull',
+        });
+      }
+      const entry: OutboxEntry = { ...message, status: 'sending', queuedAt: Date.now() };
+      queue.setEntries([...queue.getEntries(), entry]);
+      return flushQueue();
+    },
+    /** For a discarded message, and for a sent one once the thread has the server's copy. */
+    removeMessages: (clientIds: readonly string[]): void => {
+      const removed = queue.getEntries().filter(({ clientId }) => clientIds.includes(clientId));
+      if (removed.length === 0) return;
+      queue.setEntries(queue.getEntries().filter((entry) => !removed.includes(entry)));
+      removed.forEach(releaseEntry);
+      void flushQueue();
+    },
+    /** A new connection also retries the messages that had run out of attempts. */
+    startDelivery: async (): Promise<void> => {
+      isRunning = true;
+      await flushQueue();
+      for (const { clientId, failure } of queue.getEntries()) {
+        if (failure && canRetry([failure.code])) retryMessage(clientId);
+      }
+    },
+    stopDelivery: (): void => {
+      isRunning = false;
+      retryTimers.forEach((timer) => clearTimeout(timer));
+      retryTimers.clear();
+    },
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;

@@ -1,0 +1,44 @@
+import { toCalendarDate, type Message } from '@cortile/domain';
+import type { OutboxEntry, ThreadMessage, ThreadRow } from '../../types/chat';
+
+type Viewer = { userId: string; otherMemberReadAt: number };
+
+function convertMessage(message: Message, viewer: Viewer): ThreadMessage {
+  const { id, senderId, createdAt } = message;
+  const ownStatus = createdAt <= viewer.otherMemberReadAt ? 'seen' : 'sent';
+  const status = senderId === viewer.userId ? ownStatus : 'received';
+  return { id, senderId, createdAt, content: message, status };
+}
+
+function convertEntries(entries: readonly OutboxEntry[]): ThreadMessage[] {
+  const failedIndex = entries.findIndex(({ status }) => status === 'failed');
+  return entries.map((entry, index) => ({
+    ...entry,
+    id: entry.clientId,
+    createdAt: entry.queuedAt,
+    status: failedIndex >= 0 && index > failedIndex ? 'waiting' : entry.status,
+  }));
+}
+
+/**
+ * Returns rows oldest first, from `messages` newest first. Outbox entries always follow the stored
+ * messages, whatever the device's clock says.
+ */
+export function buildThreadRows(
+  messages: readonly Message[],
+  entries: readonly OutboxEntry[],
+  viewer: Viewer,
+): ThreadRow[] {
+  const storedIds = new Set(messages.map(({ id }) => id));
+  let latestDay = '';
+  return [
+    ...messages.map((message) => convertMessage(message, viewer)).reverse(),
+    ...convertEntries(entries.filter(({ clientId }) => !storedIds.has(clientId))),
+  ].flatMap((message): ThreadRow[] => {
+    const day = toCalendarDate(new Date(message.createdAt));
+    if (day <= latestDay) return [message];
+    latestDay = day;
+    // Keyed by message: a separator that kept its key while moving up would drag the scroll with it.
+    return [{ id: `day/${message.id}`, dayTimestamp: message.createdAt }, message];
+  });
+}

@@ -71,6 +71,16 @@ async function seedListing(db: Firestore, row: ListingRow, index: number): Promi
       ...overrides,
     }),
   );
+  if (id !== STALE_LISTING_ID) return;
+  await db.doc(`users/${ownerId}/notifications/listingStale_${id}`).set({
+    kind: 'listingStale',
+    actorId: null,
+    targetType: 'listing',
+    targetId: id,
+    subject: title,
+    isRead: false,
+    createdAt: new Date(),
+  });
 }
 
 export async function seedHousing(db: Firestore): Promise<void> {

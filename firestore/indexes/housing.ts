@@ -9,4 +9,5 @@ export const housingIndexes: IndexDefinition[] = [
   ),
   defineIndex('housingListings', ['ownerId', 'status', ['createdAt', 'desc']]),
   defineIndex('housingListings', ['status', 'updatedAt']),
+  defineIndex('housingListings', ['status', 'city', 'type']),
 ];

@@ -13,7 +13,7 @@ export function CostBreakdown({ listing }: Readonly<{ listing: Listing }>) {
   const styles = useStyles();
   const { monthly, moveIn } = computeListingCosts(listing);
   const formatCost = (amount: number | null = null) =>
-    amount === null ? t('housing.unspecified') : formatEuros(amount);
+    amount === null ? t('housing.costs.unknown') : formatEuros(amount);
   return (
     <SectionCard icon="wallet-outline" title={t('housing.costs.title')}>
       <Column role="list" gap={6}>

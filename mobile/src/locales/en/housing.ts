@@ -103,6 +103,7 @@ export const housing = {
     rent: 'Rent',
     bills: 'Bills',
     included: 'Included',
+    unknown: 'Not stated',
     billsField: 'Bills per month (optional)',
     billsHint: 'What the new tenant will pay for power, gas, water and internet, on average.',
     buildingFees: 'Building fees',

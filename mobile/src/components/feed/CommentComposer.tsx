@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useCommentComposer } from '../../hooks/feed/useComments';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStyles } from '../../styles/feed/PostThread.styles';
+import { useStyles } from '../../styles/chat/Composer.styles';
 import { AppText } from '../ui/AppText';
 import { BaseInput } from '../ui/BaseInput';
 import { Row } from '../ui/Flex';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useCommentMenuActions } from '../../hooks/feed/useContentMenus';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useStyles } from '../../styles/feed/PostThread.styles';
-import { formatTimestamp } from '../../utils/format';
 import { Avatar } from '../profile/Avatar';
 import { UserName } from '../profile/UserName';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { MenuButton } from '../ui/MenuButton';
+import { RelativeTime } from './RelativeTime';
 
 export function CommentRow({ comment }: Readonly<{ comment: PostComment }>) {
   const { t } = useTranslation();
@@ -21,9 +21,7 @@ export function CommentRow({ comment }: Readonly<{ comment: PostComment }>) {
       <Column grow>
         <Row gap={8}>
           <UserName profile={author} variant="label" />
-          <AppText variant="caption" color="textMuted" style={styles.timestamp}>
-            {formatTimestamp(comment.createdAt)}
-          </AppText>
+          <RelativeTime createdAt={comment.createdAt} />
         </Row>
         <AppText selectable>{comment.text}</AppText>
       </Column>

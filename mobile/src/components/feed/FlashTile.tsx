@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useStyles } from '../../styles/feed/FlashStrip.styles';
 import { FILL } from '../../styles/theme';
-import { formatTimeLeft } from '../../utils/feed/formatTimeLeft';
+import { formatTimeLeft } from '../../utils/feed/relativeTime';
 import { MediaImage } from '../media/MediaImage';
 import { Avatar } from '../profile/Avatar';
 import { UserName } from '../profile/UserName';

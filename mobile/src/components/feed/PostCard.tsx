@@ -22,7 +22,7 @@ const MAX_PREVIEW_LINE_COUNT = 5;
 type Props = Readonly<{
   post: Post;
   /** Set on the post's own screen, where the card shows everything and links nowhere. */
-  detail?: { now: number; onCommentPress: () => void };
+  detail?: { onCommentPress: () => void };
 }>;
 
 export function PostCard({ post, detail }: Props) {
@@ -40,7 +40,7 @@ export function PostCard({ post, detail }: Props) {
   return (
     <Card>
       <View style={styles.header}>
-        <PostHeader post={post} now={detail?.now} onDeleted={detail && navigateBack} />
+        <PostHeader post={post} onDeleted={detail && navigateBack} />
       </View>
       {post.text !== '' &&
         (detail ? (

@@ -19,8 +19,8 @@ function renderComment({ item }: { item: PostComment }) {
   return <CommentRow comment={item} />;
 }
 
-/** A post with its comments. `now` is the server's time. */
-export function PostThread({ post, now }: Readonly<{ post: Post; now: number }>) {
+/** A post with its comments. */
+export function PostThread({ post }: Readonly<{ post: Post }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const comments = useComments(post.id);
@@ -36,7 +36,7 @@ export function PostThread({ post, now }: Readonly<{ post: Post; now: number }>)
 
   const header = (
     <Column gap={16} style={styles.header}>
-      <PostCard post={post} detail={{ now, onCommentPress: () => inputRef.current?.focus() }} />
+      <PostCard post={post} detail={{ onCommentPress: () => inputRef.current?.focus() }} />
       <AppText role="heading" aria-level={2} variant="cardTitle">
         {t('feed.comments')}
       </AppText>

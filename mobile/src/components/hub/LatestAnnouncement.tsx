@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLatestAnnouncement } from '../../hooks/hub/useHub';
 import { useStyles } from '../../styles/hub/HubOverview.styles';
-import { formatTimestamp } from '../../utils/format';
+import { RelativeTime } from '../feed/RelativeTime';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
@@ -23,9 +23,7 @@ export function LatestAnnouncement({ universityId }: Readonly<{ universityId: st
       <Icon name="megaphone" color="accentText" />
       <Column gap={4} grow>
         <AppText numberOfLines={3}>{announcement.text}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatTimestamp(announcement.createdAt)}
-        </AppText>
+        <RelativeTime createdAt={announcement.createdAt} />
       </Column>
     </Card>
   );

@@ -1,9 +1,8 @@
 import { MINUTE_MS, type Post } from '@cortile/domain';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fetchClockOffset } from '../../services/feed/flashService';
-import { removeExpiredFlashes } from './postCache';
 
 export function useClockOffset() {
   return useQuery({
@@ -14,14 +13,9 @@ export function useClockOffset() {
   });
 }
 
-/**
- * The server's time. It advances every minute and at the moment that one of `posts` expires, and
- * each advance removes the expired Flashes from the cache.
- */
+/** The server's time. It advances every minute, and at the moment that one of `posts` expires. */
 export function useServerTime(posts: readonly Post[] = []): number {
-  const queryClient = useQueryClient();
-  const { data: knownOffsetMs } = useClockOffset();
-  const offsetMs = knownOffsetMs ?? 0;
+  const { data: offsetMs = 0 } = useClockOffset();
   // An object, so that a tick which reads the same millisecond still schedules the next one.
   const [tick, setTick] = useState(() => ({ deviceTime: Date.now() }));
   const now = tick.deviceTime + offsetMs;
@@ -40,11 +34,6 @@ export function useServerTime(posts: readonly Post[] = []): number {
       appStateListener.remove();
     };
   }, [tick, nextTickTime]);
-
-  useEffect(() => {
-    // An uncorrected clock that runs fast would remove Flashes that are still live.
-    if (knownOffsetMs !== undefined) removeExpiredFlashes(queryClient, now);
-  }, [queryClient, knownOffsetMs, now]);
 
   return now;
 }

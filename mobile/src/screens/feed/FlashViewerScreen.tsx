@@ -39,7 +39,7 @@ export function FlashViewerScreen() {
           />
           <Row gap={4}>
             <Column grow>
-              <PostHeader post={flash} now={now} onDeleted={navigateBack} />
+              <PostHeader post={flash} onDeleted={navigateBack} />
             </Column>
             <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
           </Row>

@@ -9,5 +9,5 @@ export function PostDetailScreen() {
   const query = usePost(useRouteId());
   if (!query.data)
     return <RecordFallback query={query} title={t('feed.post')} goneTitle={t('feed.gone')} />;
-  return <PostThread key={query.data.id} post={query.data} now={query.now} />;
+  return <PostThread key={query.data.id} post={query.data} />;
 }

@@ -1,23 +1,29 @@
 import type * as v from 'valibot';
+import { accountCallables } from './account';
 import { authCallables } from './auth';
 import { chatCallables } from './chat';
 import { feedCallables } from './feed';
 import { hubCallables } from './hub';
 import { marketCallables } from './market';
 import { mediaCallables } from './media';
+import { moderationCallables } from './moderation';
 import { notificationCallables } from './notifications';
 import { profileCallables } from './profile';
+import { savedCallables } from './saved';
 
 /** The contract of every callable function. App and server both derive their types from it. */
 export const callables = {
+  ...accountCallables,
   ...authCallables,
   ...chatCallables,
   ...feedCallables,
   ...hubCallables,
   ...marketCallables,
   ...mediaCallables,
+  ...moderationCallables,
   ...notificationCallables,
   ...profileCallables,
+  ...savedCallables,
 };
 
 type Callables = typeof callables;

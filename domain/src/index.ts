@@ -1,3 +1,4 @@
+export * from './account';
 export * from './auth';
 export * from './callables';
 export * from './chat';
@@ -7,6 +8,8 @@ export * from './housing';
 export * from './hub';
 export * from './market';
 export * from './media';
+export * from './moderation';
 export * from './notifications';
 export * from './profile';
+export * from './saved';
 export * from './scams';

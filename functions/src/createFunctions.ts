@@ -1,3 +1,4 @@
+import * as account from './account';
 import * as auth from './auth';
 import * as chat from './chat';
 import { createServices, type Dependencies, type Services } from './common/services';
@@ -7,10 +8,13 @@ import * as hub from './hub';
 import * as maintenance from './maintenance';
 import * as market from './market';
 import * as media from './media';
+import * as moderation from './moderation';
 import * as notifications from './notifications';
 import * as profile from './profile';
+import * as saved from './saved';
 
 const definitions = {
+  ...account,
   ...auth,
   ...chat,
   ...feed,
@@ -19,8 +23,10 @@ const definitions = {
   ...maintenance,
   ...market,
   ...media,
+  ...moderation,
   ...notifications,
   ...profile,
+  ...saved,
 };
 
 export type CloudFunctions = {

@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { accountDailyTasks } from '../account/dailyTasks';
 import { defineScheduledJob } from '../common/defineTrigger';
 import { deleteMatches } from '../common/paging';
 import type { Services } from '../common/services';
@@ -6,6 +7,7 @@ import { feedDailyTasks } from '../feed/dailyTasks';
 import { housingDailyTasks } from '../housing/dailyTasks';
 import { marketDailyTasks } from '../market/dailyTasks';
 import { removeUnusedUploads } from '../media/uploads';
+import { moderationDailyTasks } from '../moderation/dailyTasks';
 import { notificationDailyTasks } from '../notifications/dailyTasks';
 
 async function deleteExpiredDocuments({ clock, db }: Services): Promise<void> {
@@ -19,9 +21,11 @@ async function deleteExpiredDocuments({ clock, db }: Services): Promise<void> {
 const DAILY_TASKS = [
   deleteExpiredDocuments,
   removeUnusedUploads,
+  ...accountDailyTasks,
   ...feedDailyTasks,
   ...housingDailyTasks,
   ...marketDailyTasks,
+  ...moderationDailyTasks,
   ...notificationDailyTasks,
 ];
 

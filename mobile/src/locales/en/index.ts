@@ -1,3 +1,4 @@
+import { account } from './account';
 import { auth } from './auth';
 import { chat } from './chat';
 import { core } from './core';
@@ -6,11 +7,15 @@ import { housing } from './housing';
 import { hub } from './hub';
 import { market } from './market';
 import { media } from './media';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { saved } from './saved';
+import { scams } from './scams';
 
 export const en = {
   ...core,
+  account,
   auth,
   chat,
   feed,
@@ -18,6 +23,9 @@ export const en = {
   hub,
   market,
   media,
+  moderation,
   notifications,
   profile,
+  saved,
+  scams,
 };

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { AccountDataCard } from '../../components/account/AccountDataCard';
+import { LegalCard } from '../../components/account/LegalCard';
+import { BlockedUsersRow } from '../../components/moderation/BlockedUsersRow';
 import { PreferenceFields } from '../../components/profile/PreferenceFields';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -32,8 +35,11 @@ export function SettingsScreen() {
           label={t('profile.notifications')}
           onPress={() => router.push('/settings/notifications')}
         />
+        <BlockedUsersRow />
       </Card>
       <PreferenceFields />
+      <LegalCard />
+      <AccountDataCard />
       <Card>
         <ListRow
           icon="log-out-outline"

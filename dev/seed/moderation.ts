@@ -1,0 +1,3 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+export const seedModeration: (db: Firestore) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+export const seedSaved: (db: Firestore) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { IndexDefinition } from './defineIndex';
+
+export const moderationIndexes: IndexDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { DailyTask } from '../common/services';
+
+export const accountDailyTasks: DailyTask[] = [];

@@ -1,0 +1,3 @@
+export function AccountDataCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LegalCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedUsersRow() {
+  return null;
+}

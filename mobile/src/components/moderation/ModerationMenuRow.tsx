@@ -1,0 +1,3 @@
+export function ModerationMenuRow() {
+  return null;
+}

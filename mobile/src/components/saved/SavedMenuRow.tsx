@@ -1,0 +1,3 @@
+export function SavedMenuRow() {
+  return null;
+}

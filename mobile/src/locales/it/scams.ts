@@ -1,0 +1,3 @@
+import type { scams as english } from '../en/scams';
+
+export const scams: typeof english = {};

@@ -78,13 +78,17 @@ match /marketItems/{itemId} {
         && hasValidTerms(offer, item);
     }
 
+    // A pending offer expires after 7 days, whether or not the daily job has purged it.
+    function isPendingOffer(offer) {
+      return offer.status == 'pending' && request.time < offer.createdAt + duration.value(7, 'd');
+    }
+
     function isClosedOffer(offer) {
-      return offer.status in ['declined', 'withdrawn', 'expired']
-        || (offer.status == 'pending' && offer.createdAt + duration.value(7, 'd') <= request.time);
+      return offer.status != 'accepted' && !isPendingOffer(offer);
     }
 
     function isWithdrawal() {
-      return resource.data.status == 'pending' && request.resource.data.status == 'withdrawn'
+      return isPendingOffer(resource.data) && request.resource.data.status == 'withdrawn'
         && changesOnly(['status']);
     }
 

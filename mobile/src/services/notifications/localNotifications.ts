@@ -9,8 +9,8 @@ import notifee, {
 import { Platform } from 'react-native';
 import { i18n } from '../../locales/i18n';
 import { PALETTES } from '../../styles/theme';
-import type { LocalNotification } from '../../types/notifications';
 import { setPressedTarget } from '../../stores/notifications/pressedTargetStore';
+import type { LocalNotification } from '../../types/notifications';
 
 /** Expo generates it from the adaptive icon: white on transparent, as the status bar requires. */
 const ANDROID_SMALL_ICON = 'ic_launcher_foreground';

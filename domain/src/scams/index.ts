@@ -1,1 +1,2 @@
-export {};
+export { detectScamSignals } from './detectScamSignals';
+export { SCAM_SIGNALS, type ScamSignal } from './signals';

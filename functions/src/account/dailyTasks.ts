@@ -1,3 +1,4 @@
 import type { DailyTask } from '../common/services';
+import { resumeAccountDeletions } from './deletionJob';
 
-export const accountDailyTasks: DailyTask[] = [];
+export const accountDailyTasks: DailyTask[] = [resumeAccountDeletions];

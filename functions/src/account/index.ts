@@ -1,1 +1,3 @@
-export {};
+export { deleteAccount } from './deleteAccount';
+export { onAccountDeletionCreated } from './deletionJob';
+export { exportAccountData } from './exportAccountData';

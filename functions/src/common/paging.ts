@@ -1,4 +1,4 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 const BATCH_SIZE = 200;
 
@@ -16,10 +16,22 @@ export async function forEachPage(
   }
 }
 
+export async function deleteDocuments(db: Firestore, documents: QueryDocumentSnapshot[]) {
+  const batch = db.batch();
+  for (const document of documents) batch.delete(document.ref);
+  await batch.commit();
+}
+
 export function deleteMatches(query: Query): Promise<void> {
-  return forEachPage(query, (documents) => {
-    const batch = query.firestore.batch();
-    for (const document of documents) batch.delete(document.ref);
-    return batch.commit();
-  });
+  return forEachPage(query, (documents) => deleteDocuments(query.firestore, documents));
+}
+
+/**
+ * Deletes the parents last, so that a retry finds them again. `recursiveDelete` on a parent deletes
+ * it even when deleting a descendant failed.
+ */
+export async function deleteWithSubcollections(db: Firestore, documents: QueryDocumentSnapshot[]) {
+  const subcollections = await Promise.all(documents.map(({ ref }) => ref.listCollections()));
+  await Promise.all(subcollections.flat().map(deleteMatches));
+  await deleteDocuments(db, documents);
 }

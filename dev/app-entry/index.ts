@@ -18,6 +18,7 @@ connectFunctionsEmulator(firebase.functions, HOST, ports.functions);
 registerApp({
   firebase,
   mediaStore: createHttpMediaStore('memory'),
+  operator: { name: 'Associazione Cortile', email: 'hello@cortile.test' },
   resolveMediaUrl: createMediaUrlResolver(`${getOrigin(ports.devServer)}/media/objects`),
   webUrl: getOrigin(ports.app),
   WelcomeAccessory: TestLoginPanel,

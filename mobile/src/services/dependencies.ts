@@ -6,6 +6,8 @@ import type { FirebaseClient } from './firebase/client';
 export type AppDependencies = {
   firebase: FirebaseClient;
   mediaStore: MediaStore;
+  /** Who runs this deployment. The legal texts name them as the data controller. */
+  operator: { name: string; email: string };
   /** Maps a record's URL of a public file to its HTTP address. */
   resolveMediaUrl: (url: string) => string;
   /** The origin of shared links. */

@@ -1,1 +1,1 @@
-export {};
+export { DeleteAccountScreen } from './DeleteAccountScreen';

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { EmailCodeForm } from '../../components/auth/EmailCodeForm';
 import { AppText } from '../../components/ui/AppText';
 import { Logo } from '../../components/ui/Logo';
@@ -47,6 +48,7 @@ export function WelcomeScreen() {
             emailHint={t('auth.emailHint')}
             submitLabel={t('auth.signIn')}
           />
+          <LegalLinks />
           {WelcomeAccessory && <WelcomeAccessory />}
         </View>
       </ScrollView>

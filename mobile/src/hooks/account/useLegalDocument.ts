@@ -1,0 +1,44 @@
+import {
+  CODE_LIFETIME_MS,
+  DAY_MS,
+  MINUTE_MS,
+  NOTIFICATION_RETENTION_DAYS,
+  OFFER_LIFETIME_MS,
+  UNUSED_UPLOAD_LIFETIME_MS,
+} from '@cortile/domain';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type {
+  LegalDocumentName,
+  LegalSection,
+  LegalSectionName,
+} from '../../constants/account/legalDocuments';
+import { getDependencies } from '../../services/dependencies';
+import { showToast } from '../../utils/toast';
+
+/** The texts quote the constants that the server applies, so the two cannot diverge. */
+const RETENTION_PERIODS = {
+  codeMinutes: CODE_LIFETIME_MS / MINUTE_MS,
+  notificationDays: NOTIFICATION_RETENTION_DAYS,
+  offerDays: OFFER_LIFETIME_MS / DAY_MS,
+  uploadDays: UNUSED_UPLOAD_LIFETIME_MS / DAY_MS,
+};
+
+export function useLegalDocument(name: LegalDocumentName) {
+  const { t } = useTranslation();
+  const { operator } = getDependencies();
+  const { summary, sections } = t(`account.legal.${name}`, {
+    returnObjects: true,
+    operatorName: operator.name,
+    operatorEmail: operator.email,
+    ...RETENTION_PERIODS,
+  });
+  return {
+    summary,
+    sections: Object.entries(sections) as [LegalSectionName, LegalSection][],
+    contactOperator: () =>
+      Linking.openURL(`mailto:${operator.email}`).catch(() =>
+        showToast(t('account.noMailApp', { email: operator.email }), 'error'),
+      ),
+  };
+}

@@ -53,5 +53,7 @@ export default {
     createNodeProject('rules', ['firestore/__test__']),
     createNodeProject('functions', ['functions/__test__']),
     createNodeProject('services', ['mobile/__test__/services']),
+    // This one also needs an S3-compatible server.
+    createNodeProject('storage', ['mobile/__test__/objectStorage']),
   ],
 };

@@ -2,6 +2,7 @@ import { getChromiumOptions } from '../backend/chromium';
 import { ports } from '../backend/environment';
 import { assertPrerequisites } from '../backend/prerequisites';
 import { runCommand, runProcess } from '../backend/processes';
+import { getS3ServerSettings } from '../backend/s3Server';
 import { startBackend } from '../backend/startBackend';
 import { exportWebBuild, serveWebBuild, WEB_BUILD_DIRECTORY } from '../backend/webBuild';
 
@@ -13,6 +14,7 @@ const hasEndToEnd = suites.includes('e2e');
 
 runCommand(async () => {
   if (hasEndToEnd) getChromiumOptions();
+  if (suites.includes('storage')) getS3ServerSettings();
   if (suites.some((suite) => suite !== 'unit')) {
     await assertPrerequisites();
     await Promise.all([

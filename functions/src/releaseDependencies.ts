@@ -2,10 +2,32 @@ import { httpsUrlSettingSchema, parseSettings, requiredSettingSchema } from '@co
 import * as v from 'valibot';
 import type { Dependencies } from './common/services';
 import { createSmtpMailer } from './common/smtpMailer';
+import type { S3Settings } from './media/s3Client';
 import { createS3ObjectStore } from './media/s3ObjectStore';
 
 /** Held in Secret Manager. The other settings come from `functions/.env`. */
 export const SECRET_NAMES = ['HMAC_SECRET', 'SMTP_URL', 'S3_SECRET_ACCESS_KEY'];
+
+export const S3_SETTING_SCHEMAS = {
+  S3_BUCKET_URL: v.pipe(
+    httpsUrlSettingSchema,
+    v.regex(/^https:\/\/[^/]+\/[\w.-]+$/, 'must have the form https://<host>/<bucket>'),
+  ),
+  S3_REGION: requiredSettingSchema,
+  S3_ACCESS_KEY_ID: requiredSettingSchema,
+  S3_SECRET_ACCESS_KEY: requiredSettingSchema,
+};
+
+export function toS3Settings(
+  settings: Record<keyof typeof S3_SETTING_SCHEMAS, string>,
+): S3Settings {
+  return {
+    bucketUrl: settings.S3_BUCKET_URL,
+    region: settings.S3_REGION,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+  };
+}
 
 export function createReleaseDependencies(environment: NodeJS.ProcessEnv): Dependencies {
   const settings = parseSettings(
@@ -16,13 +38,7 @@ export function createReleaseDependencies(environment: NodeJS.ProcessEnv): Depen
         v.regex(/^smtps?:\/\/[^?]+$/, 'must be an smtp: or smtps: URL without a query'),
       ),
       MAIL_FROM: requiredSettingSchema,
-      S3_BUCKET_URL: v.pipe(
-        httpsUrlSettingSchema,
-        v.regex(/^https:\/\/[^/]+\/[\w.-]+$/, 'must have the form https://<host>/<bucket>'),
-      ),
-      S3_REGION: requiredSettingSchema,
-      S3_ACCESS_KEY_ID: requiredSettingSchema,
-      S3_SECRET_ACCESS_KEY: requiredSettingSchema,
+      ...S3_SETTING_SCHEMAS,
       WEB_URL: httpsUrlSettingSchema,
     },
     environment,
@@ -31,12 +47,7 @@ export function createReleaseDependencies(environment: NodeJS.ProcessEnv): Depen
     clock: { now: Date.now },
     hmacSecret: settings.HMAC_SECRET,
     mailer: createSmtpMailer(`${settings.SMTP_URL}?requireTLS=true`, settings.MAIL_FROM),
-    objectStore: createS3ObjectStore({
-      bucketUrl: settings.S3_BUCKET_URL,
-      region: settings.S3_REGION,
-      accessKeyId: settings.S3_ACCESS_KEY_ID,
-      secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-    }),
+    objectStore: createS3ObjectStore(toS3Settings(settings)),
     webUrl: settings.WEB_URL,
   };
 }

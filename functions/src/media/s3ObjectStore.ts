@@ -1,15 +1,7 @@
 import { SECOND_MS } from '@cortile/domain';
-import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import type { ObjectStore } from './objectStore';
-
-export type S3Settings = {
-  /** Path style, `https://<host>/<bucket>`: a copy names its source by bucket and key. */
-  bucketUrl: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-};
+import { createS3Client, type S3Settings } from './s3Client';
 
 type ObjectListing = { Contents?: { Key: string }[]; NextContinuationToken?: string };
 
@@ -18,24 +10,15 @@ const HTTP_NOT_FOUND = 404;
 
 const xmlParser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
 
-export function createS3ObjectStore({ bucketUrl, ...credentials }: S3Settings): ObjectStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 3 });
+export function createS3ObjectStore(settings: S3Settings): ObjectStore {
+  const { bucketUrl } = settings;
+  const { bucketName, client, sendRequest } = createS3Client(settings);
 
   async function signUrl(method: string, key: string, lifetimeMs: number, headers = {}) {
     const url = `${bucketUrl}/${key}?X-Amz-Expires=${Math.ceil(lifetimeMs / SECOND_MS)}`;
     // Without allHeaders, aws4fetch leaves Content-Length and Content-Type out of the signature.
     const aws = { signQuery: true, allHeaders: true };
     return (await client.sign(url, { method, headers, aws })).url;
-  }
-
-  async function sendRequest(method: string, path: string, headers = {}): Promise<string> {
-    const response = await client.fetch(bucketUrl + path, { method, headers });
-    const body = await response.text();
-    // A copy that fails midway has status 200 and an error document as its body.
-    if (!response.ok || body.includes('<Error>')) {
-      throw new Error(`${method} ${path} returned HTTP ${response.status}: ${body}`);
-    }
-    return body;
   }
 
   async function listObjects(parameters: Record<string, string>): Promise<ObjectListing> {
@@ -71,12 +54,12 @@ export function createS3ObjectStore({ bucketUrl, ...credentials }: S3Settings): 
       } while (token);
     },
     async copyObject(sourceKey, targetKey) {
-      const sourceUrl = new URL(`${bucketUrl}/${sourceKey}`);
+      const headers = { 'x-amz-copy-source': `/${bucketName}/${sourceKey}` };
       try {
-        await sendRequest('PUT', `/${targetKey}`, { 'x-amz-copy-source': sourceUrl.pathname });
+        await sendRequest('PUT', `/${targetKey}`, { headers });
       } catch (error) {
         // Servers differ in the status that they give a copy whose source is missing.
-        const { status } = await client.fetch(sourceUrl.href, { method: 'HEAD' });
+        const { status } = await client.fetch(`${bucketUrl}/${sourceKey}`, { method: 'HEAD' });
         if (status !== HTTP_NOT_FOUND) throw error;
       }
     },

@@ -5,17 +5,19 @@ import { runCommand, runProcess } from '../backend/processes';
 import { getS3ServerSettings } from '../backend/s3Server';
 import { startBackend } from '../backend/startBackend';
 import { exportWebBuild, serveWebBuild, WEB_BUILD_DIRECTORY } from '../backend/webBuild';
+import { checkIndexCoverage } from '../checks/indexCoverage';
 
 // Usage: test.ts <suite>[,<suite>…] [arguments for the test runner]
 const [suiteList = '', ...runnerArgs] = process.argv.slice(2);
 const suites = suiteList.split(',');
 const jestProjects = suites.filter((suite) => suite !== 'e2e');
 const hasEndToEnd = suites.includes('e2e');
+const needsEmulators = suites.some((suite) => suite !== 'unit');
 
 runCommand(async () => {
   if (hasEndToEnd) getChromiumOptions();
   if (suites.includes('storage')) getS3ServerSettings();
-  if (suites.some((suite) => suite !== 'unit')) {
+  if (needsEmulators) {
     await assertPrerequisites();
     await Promise.all([
       startBackend({ withFunctions: hasEndToEnd }),
@@ -35,4 +37,5 @@ runCommand(async () => {
     await serveWebBuild(WEB_BUILD_DIRECTORY, ports.app);
     await runProcess('playwright', ['test', '--config', 'e2e', ...flags, ...runnerArgs]);
   }
+  if (needsEmulators) console.log(await checkIndexCoverage());
 });

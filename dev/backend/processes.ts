@@ -33,6 +33,16 @@ export async function runProcess(command: string, args: string[], options: Proce
   if (exitCode !== 0) throw new Error(`${command} exited with code ${exitCode}.`);
 }
 
+/** The output reaches the terminal only as part of a failure's message. */
+export async function runQuietProcess(command: string, args: string[], options: ProcessOptions) {
+  const lines: string[] = [];
+  await runProcess(command, args, { ...options, onLine: (line) => lines.push(line) }).catch(
+    (error: Error) => {
+      throw new Error([error.message, ...lines].join('\n'));
+    },
+  );
+}
+
 async function stopAndExit(exitCode: number): Promise<void> {
   if (isExiting) return;
   isExiting = true;

@@ -4,20 +4,18 @@ import compression from 'compression';
 import express from 'express';
 import { HOST } from '../ports';
 import { ROOT_DIRECTORY } from './environment';
-import { runProcess } from './processes';
+import { runQuietProcess } from './processes';
 
 export const DEV_PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const WEB_BUILD_DIRECTORY = path.join(DEV_PROJECT_DIRECTORY, 'dist/web');
 
 /** Exports the dev entry as a minified web build. */
 export async function exportWebBuild(): Promise<void> {
-  const outputLines: string[] = [];
-  await runProcess('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY], {
-    cwd: DEV_PROJECT_DIRECTORY,
-    onLine: (line) => outputLines.push(line),
-  }).catch(() => {
-    throw new Error(`The web export failed:\n${outputLines.join('\n')}`);
-  });
+  await runQuietProcess(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY],
+    { cwd: DEV_PROJECT_DIRECTORY },
+  );
 }
 
 export async function serveWebBuild(directory: string, port: number): Promise<void> {

@@ -23,25 +23,30 @@ test('a thread opens at the newest message, pages back, copies text and keeps it
   await createThread(
     anna,
     bruno,
-    Array.from({ length: 55 }, (_, index) => [bruno.id, `Number ${index}.`]),
+    Array.from({ length: 45 }, (_, index) => [bruno.id, `Number ${index}.`]),
   );
   let olderPageCount = 0;
   page.on('request', (request) => {
     if (/messages.*startAt/.test(request.postData() ?? '')) olderPageCount++;
   });
-  await openThread(page, /Bruno.*55 unread/);
-  await expect(getMessage(page, 'Number 54.')).toBeInViewport();
+  await openThread(page, /Bruno.*45 unread/);
+  await expect(getMessage(page, 'Number 44.')).toBeInViewport();
 
-  await getMessage(page, 'Number 54.').getByText('Number 54.').hover();
+  await getMessage(page, 'Number 44.').getByText('Number 44.').hover();
   await page.mouse.down();
   await expect(getButton(page, 'Copy')).toBeVisible();
   await page.mouse.up();
   await getButton(page, 'Copy').click();
   await expect(page.getByRole('alert')).toContainText('Copied');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Number 54.');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Number 44.');
   expect(olderPageCount).toBe(0);
 
+  // The oldest of the 30 recent messages stays on screen when the older page is put above it.
   await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -5000);
+  await expect(getButton(page, 'Earlier messages')).toBeHidden();
+  await expect(getMessage(page, 'Number 15.')).toBeInViewport();
+  await expect(getMessage(page, 'Number 0.')).not.toBeInViewport();
   await expect(async () => {
     await page.mouse.wheel(0, -600);
     await expect(getMessage(page, 'Number 0.')).toBeInViewport({ timeout: 250 });

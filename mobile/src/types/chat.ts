@@ -40,4 +40,8 @@ export type ThreadMessage = Pick<OutboxEntry, 'senderId' | 'content' | 'progress
   status: OutboxEntry['status'] | 'waiting' | 'seen' | 'received';
 };
 
-export type ThreadRow = ThreadMessage | { id: string; dayTimestamp: number };
+/**
+ * A day separator is part of its first message's row. The list anchors its scroll position to the
+ * top row, and a separator row would move away when an older page arrives.
+ */
+export type ThreadRow = ThreadMessage & { startsDay: boolean };

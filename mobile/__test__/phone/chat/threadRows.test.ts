@@ -31,13 +31,8 @@ test.each([0, 1, 2, 3])(
       ids.map((id) => buildEntry(id)),
       { userId: 'self', otherMemberReadAt: 0 },
     );
-    expect(rows.map((row) => row.content?.text ?? 'day')).toEqual([
-      'day',
-      'received',
-      '1',
-      '2',
-      '3',
-    ]);
+    expect(rows.map(({ content }) => content.text)).toEqual(['received', '1', '2', '3']);
+    expect(rows.filter(({ startsDay }) => startsDay)).toHaveLength(1);
   },
 );
 
@@ -51,7 +46,6 @@ test('each message has its status, and each day one separator', () => {
     [buildEntry('d', 'failed'), buildEntry('e')],
     { userId: 'self', otherMemberReadAt: NOW },
   );
-  expect(rows.map((row) => row.status ?? 'day').join(' ')).toBe(
-    'day received day seen sent failed waiting',
-  );
+  expect(rows.map(({ status }) => status).join(' ')).toBe('received seen sent failed waiting');
+  expect(rows.filter(({ startsDay }) => startsDay)).toMatchObject([{ id: 'a' }, { id: 'b' }]);
 });

@@ -14,33 +14,33 @@ import { MessageOverlay, type MessageSelection } from './MessageOverlay';
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 const getRowKey = (row: ThreadRow) => row.id;
-const getRowType = (row: ThreadRow) => ('content' in row ? row.content.type : 'day');
-const toMessage = (row: ThreadRow | undefined) => (row && 'content' in row ? row : undefined);
+const getRowType = (row: ThreadRow) => row.content.type;
 
 export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [selection, setSelection] = useState<MessageSelection>();
-  const selectedMessage =
-    selection && toMessage(thread.data?.find(({ id }) => id === selection.messageId));
+  const selectedMessage = selection && thread.data?.find(({ id }) => id === selection.messageId);
 
   // Sending returns to the newest message; receiving leaves a reader where they are.
-  const lastMessage = toMessage(thread.data?.at(-1));
+  const lastMessage = thread.data?.at(-1);
   const queuedId = ['sending', 'waiting'].includes(lastMessage?.status ?? '') && lastMessage?.id;
   useEffect(() => {
     if (queuedId) listRef.current?.scrollToEnd({ animated: false });
   }, [queuedId]);
 
   const renderRow = useCallback(
-    ({ item }: { item: ThreadRow }) =>
-      'content' in item ? (
+    ({ item }: { item: ThreadRow }) => (
+      <>
+        {item.startsDay && (
+          <AppText variant="caption" color="textMuted" align="center" style={styles.day}>
+            {formatDay(item.createdAt)}
+          </AppText>
+        )}
         <MessageBubble message={item} onSelect={setSelection} />
-      ) : (
-        <AppText variant="caption" color="textMuted" align="center" style={styles.day}>
-          {formatDay(item.dayTimestamp)}
-        </AppText>
-      ),
+      </>
+    ),
     [styles],
   );
 
@@ -58,7 +58,7 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View>
+          <View style={styles.header}>
             {thread.hasNextPage && (
               <Button
                 variant="text"

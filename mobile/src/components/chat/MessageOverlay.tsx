@@ -18,8 +18,11 @@ export function MessageOverlay({ message, view, onClose }: Props) {
   const { t } = useTranslation();
   const actions = useMessageActions(message);
   const { content } = message;
-  if (view === 'menu')
+  if (view === 'menu') {
+    // An attachment loses Discard, its only action, if it is sent while its menu is open.
+    if (actions.length === 0) return null;
     return <ActionSheet title={t('chat.options')} actions={actions} onClose={onClose} />;
+  }
   if (content.type === 'video') return <VideoViewer source={content} onClose={onClose} />;
   return 'mediaUrl' in content && <PhotoViewer photos={[content.mediaUrl]} onClose={onClose} />;
 }

@@ -34,11 +34,10 @@ export function buildThreadRows(
   return [
     ...messages.map((message) => convertMessage(message, viewer)).reverse(),
     ...convertEntries(entries.filter(({ clientId }) => !storedIds.has(clientId))),
-  ].flatMap((message): ThreadRow[] => {
+  ].map((message) => {
     const day = toCalendarDate(new Date(message.createdAt));
-    if (day <= latestDay) return [message];
-    latestDay = day;
-    // Keyed by message: a separator that kept its key while moving up would drag the scroll with it.
-    return [{ id: `day/${message.id}`, dayTimestamp: message.createdAt }, message];
+    const startsDay = day > latestDay;
+    if (startsDay) latestDay = day;
+    return { ...message, startsDay };
   });
 }

@@ -10,7 +10,6 @@ import { compactIsbns } from './isbn';
 import { ITEM_LIMITS, type ItemCategory, type ItemContent } from './item';
 
 export const ITEM_SORTS = ['newest', 'cheapest'] as const;
-export type ItemSort = (typeof ITEM_SORTS)[number];
 
 /** Each order includes `price`, the query's range field. Indexes derive from it. */
 export const ITEM_SORT_FIELDS = {
@@ -35,7 +34,9 @@ const CATEGORY_KEYWORDS: Record<ItemCategory, string> = {
 };
 
 /** Parses the filter sheet's fields, as typed, to `MarketFilters`. */
-export const marketFiltersFormSchema = requireOrderedPrices(v.object(PRICE_RANGE_ENTRIES));
+export const marketFiltersFormSchema = requireOrderedPrices(
+  v.object({ ...PRICE_RANGE_ENTRIES, sort: v.picklist(ITEM_SORTS) }),
+);
 
 /** Prices are in euros. */
 export type MarketFilters = v.InferOutput<typeof marketFiltersFormSchema>;
@@ -44,12 +45,17 @@ export type MarketSearch = MarketFilters & {
   city: City;
   text: string;
   category: ItemCategory | null;
-  sort: ItemSort;
 };
 
-export const EMPTY_MARKET_FILTERS: MarketFilters = { minPrice: null, maxPrice: null };
+export const EMPTY_MARKET_FILTERS: MarketFilters = {
+  minPrice: null,
+  maxPrice: null,
+  sort: 'newest',
+};
 
-export const toMarketFiltersFormValues = toPriceRangeFormValues;
+export function toMarketFiltersFormValues(filters: MarketFilters) {
+  return { ...toPriceRangeFormValues(filters), sort: filters.sort };
+}
 
 export function countMarketFilters(filters: MarketFilters): number {
   return Number(hasPriceRange(filters));

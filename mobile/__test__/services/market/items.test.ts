@@ -16,7 +16,6 @@ const DEFAULT_SEARCH = {
   city: 'rome',
   text: '',
   category: null,
-  sort: 'newest',
 };
 
 async function searchIds(criteria) {

@@ -8,8 +8,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { formatEuros } from '../../utils/format';
+import { getItemSortOptions } from '../../utils/market/itemText';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FilterSheet } from '../ui/FilterSheet';
+import { FormChipField } from '../ui/FormFields';
 
 const MAX_PRICE_PRESETS = [0, 10, 25, 50, 100];
 
@@ -22,7 +24,7 @@ type Props = Readonly<{
 export function MarketFilterSheet({ filters, onApply, onClose }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(marketFiltersFormSchema, toMarketFiltersFormValues(filters));
-  const { minPrice, maxPrice } = useWatch({ control: form.control });
+  const { minPrice, maxPrice, sort } = useWatch({ control: form.control });
   const presets = MAX_PRICE_PRESETS.map((euros) => ({
     value: String(euros),
     label: euros === 0 ? t('market.free') : t('market.upTo', { price: formatEuros(euros) }),
@@ -40,7 +42,13 @@ export function MarketFilterSheet({ filters, onApply, onClose }: Props) {
         label={t('market.price')}
         options={presets}
         value={minPrice ? undefined : maxPrice}
-        onChange={(preset) => form.reset({ minPrice: '', maxPrice: preset })}
+        onChange={(preset) => form.reset({ minPrice: '', maxPrice: preset, sort })}
+      />
+      <FormChipField
+        form={form}
+        name="sort"
+        label={t('market.sort')}
+        options={getItemSortOptions()}
       />
     </FilterSheet>
   );

@@ -1,6 +1,6 @@
-import type { Offer } from '@cortile/domain';
+import { getOfferStatus, type Offer } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
-import { useOfferStatus } from '../../hooks/market/useOfferStatus';
+import { useMountTime } from '../../hooks/market/useMountTime';
 import { formatTimestamp } from '../../utils/format';
 import { formatOfferTerms } from '../../utils/market/itemText';
 import { AppText } from '../ui/AppText';
@@ -18,7 +18,7 @@ const TAG_VARIANTS = {
 /** An offer's terms, time and status on one line. */
 export function OfferHeadline({ offer }: Readonly<{ offer: Offer }>) {
   const { t } = useTranslation();
-  const status = useOfferStatus(offer);
+  const status = getOfferStatus(offer, useMountTime());
   return (
     <Row gap={8} justify="space-between" wrap>
       <AppText variant="heading" color="accentText">

@@ -18,7 +18,7 @@ import { useUserId } from '../auth/useUserId';
 import { refreshLists } from '../listCache';
 import { useIsOnline } from '../useIsOnline';
 import { ITEMS_KEY } from './useItems';
-import { useMountTime } from './useOfferStatus';
+import { useMountTime } from './useMountTime';
 
 /** The actions that need a confirmation instead of a form. */
 type ConfirmedAction = Exclude<MarketAction, 'makeOffer' | 'editItem'>;

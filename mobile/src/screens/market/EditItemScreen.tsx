@@ -4,7 +4,7 @@ import { ItemEditor } from '../../components/market/ItemEditor';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useItem } from '../../hooks/market/useItems';
-import { useMountTime } from '../../hooks/market/useOfferStatus';
+import { useMountTime } from '../../hooks/market/useMountTime';
 import { useRouteId } from '../../hooks/useRouteId';
 
 export function EditItemScreen() {

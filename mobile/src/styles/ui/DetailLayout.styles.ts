@@ -1,5 +1,7 @@
 import { createStyles } from '../createStyles';
-import { COLUMN, GUTTER, RADII } from '../theme';
+import { COLUMN, GUTTER, RADII, TOUCH_TARGET } from '../theme';
+
+export const TOOLBAR_HEIGHT = TOUCH_TARGET + 2 * GUTTER;
 
 export const useStyles = createStyles(({ colors, insets }) => ({
   content: { ...COLUMN, paddingBottom: insets.bottom },
@@ -18,5 +20,11 @@ export const useStyles = createStyles(({ colors, insets }) => ({
     top: insets.top,
     padding: GUTTER,
     pointerEvents: 'box-none',
+  },
+  opaqueToolbar: {
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+    backgroundColor: colors.primary,
+    pointerEvents: 'auto',
   },
 }));

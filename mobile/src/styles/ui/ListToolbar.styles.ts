@@ -7,6 +7,6 @@ export const useStyles = createStyles(() => ({
     maxWidth: GRID_MAX_WIDTH,
     alignSelf: 'center',
     paddingTop: 8,
-    paddingRight: 8,
   },
+  accessory: { marginRight: 8 },
 }));

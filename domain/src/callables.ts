@@ -9,7 +9,6 @@ import { mediaCallables } from './media';
 import { moderationCallables } from './moderation';
 import { notificationCallables } from './notifications';
 import { profileCallables } from './profile';
-import { savedCallables } from './saved';
 
 /** The contract of every callable function. App and server both derive their types from it. */
 export const callables = {
@@ -23,7 +22,6 @@ export const callables = {
   ...moderationCallables,
   ...notificationCallables,
   ...profileCallables,
-  ...savedCallables,
 };
 
 type Callables = typeof callables;

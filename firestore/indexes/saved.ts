@@ -1,3 +1,9 @@
-import type { IndexDefinition } from './defineIndex';
+import { defineIndex, type IndexDefinition } from './defineIndex';
 
-export const savedIndexes: IndexDefinition[] = [];
+export const savedIndexes: IndexDefinition[] = [
+  defineIndex(
+    'savedSearches',
+    [['matchKeys', 'contains'], 'priceBounds.max', 'priceBounds.min'],
+    'COLLECTION_GROUP',
+  ),
+];

@@ -1,1 +1,3 @@
-export * from './callables';
+export * from './favorites';
+export * from './savedSearch';
+export * from './searchMatchers';

@@ -1,1 +1,1 @@
-export {};
+export { SavedScreen } from './SavedScreen';

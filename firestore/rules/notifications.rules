@@ -1,6 +1,7 @@
 function isNotificationSettingList(settings) {
   return settings is list && settings.size() == settings.toSet().size()
-    && settings.hasOnly(['messages', 'offers', 'comments', 'listings', 'email']);
+    && settings.hasOnly(
+      ['messages', 'offers', 'comments', 'listings', 'savedSearches', 'moderation', 'email']);
 }
 
 match /users/{userId}/notifications/{notificationId} {

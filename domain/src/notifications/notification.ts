@@ -10,6 +10,14 @@ export const NOTIFICATION_CATEGORY_BY_KIND = {
   commentAdded: 'comments',
   listingStale: 'listings',
   listingClosed: 'listings',
+  searchMatched: 'savedSearches',
+  contentUnderReview: 'moderation',
+  contentHidden: 'moderation',
+  contentRestored: 'moderation',
+  appealRejected: 'moderation',
+  suspensionLifted: 'moderation',
+  reportActioned: 'moderation',
+  reportDismissed: 'moderation',
 } as const satisfies Record<string, NotificationCategory>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_CATEGORY_BY_KIND;
@@ -20,7 +28,8 @@ export type InboxNotification = {
   kind: NotificationKind;
   /** The user who caused it, or null for the server. */
   actorId: string | null;
-  targetType: 'listing' | 'item' | 'post';
+  /** `case` is told to the owner and `report` to a reporter. Both have a case's id as `targetId`. */
+  targetType: 'listing' | 'item' | 'post' | 'case' | 'report';
   targetId: string;
   /** The target's title, or an excerpt. */
   subject: string;

@@ -6,7 +6,14 @@ export const REMINDER_DELAY_MS = 15 * MINUTE_MS;
 export const REMINDER_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Each category has one switch in Settings, and one channel on Android. */
-export const NOTIFICATION_CATEGORIES = ['messages', 'offers', 'comments', 'listings'] as const;
+export const NOTIFICATION_CATEGORIES = [
+  'messages',
+  'offers',
+  'comments',
+  'listings',
+  'savedSearches',
+  'moderation',
+] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 /** `notifications.rules` repeats this list. */

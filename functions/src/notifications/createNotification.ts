@@ -27,6 +27,9 @@ export async function createNotification(
     const recipient = toRecordOrNull<User>(await transaction.get(userReference));
     if (recipient?.status !== 'active' || hasBlockWith(recipient, fields.actorId ?? '')) return;
     if ((await transaction.get(reference)).exists) return;
+    // A late event must not bring back the uid of an actor whose entries have been removed.
+    const actor = fields.actorId ? await transaction.get(db.doc(`users/${fields.actorId}`)) : null;
+    if (actor?.get('status') === 'deleted') return;
     const createdAt = clock.now();
     const category = NOTIFICATION_CATEGORY_BY_KIND[fields.kind];
     await scheduleReminder(db, transaction, recipient, { category, unreadAt: createdAt });

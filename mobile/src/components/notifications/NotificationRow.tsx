@@ -24,6 +24,14 @@ const ICON_BY_KIND: Record<NotificationKind, IconName> = {
   commentAdded: 'chatbubble-outline',
   listingStale: 'time-outline',
   listingClosed: 'home-outline',
+  searchMatched: 'search-outline',
+  contentUnderReview: 'eye-off-outline',
+  contentHidden: 'eye-off-outline',
+  contentRestored: 'eye-outline',
+  appealRejected: 'close-circle-outline',
+  suspensionLifted: 'lock-open-outline',
+  reportActioned: 'shield-checkmark-outline',
+  reportDismissed: 'shield-outline',
 };
 
 export function NotificationRow({ notification }: Readonly<{ notification: InboxNotification }>) {

@@ -3,6 +3,7 @@ import type { Conversation, InboxNotification, Profile } from '@cortile/domain';
 import { i18n } from '../../locales/i18n';
 import type { UnreadAlert } from '../../types/notifications';
 import { getPreviewText } from '../chat/messageText';
+import { getDisplayName } from '../profile/displayName';
 
 export const THREAD_PATH_PREFIX = '/chats/';
 
@@ -10,6 +11,8 @@ const PATH_PREFIX_BY_TARGET_TYPE: Record<InboxNotification['targetType'], string
   listing: '/listings/',
   item: '/items/',
   post: '/posts/',
+  case: '/decisions/',
+  report: '/reports/',
 };
 
 export function getNotificationPath({ targetType, targetId }: InboxNotification): string {
@@ -18,8 +21,7 @@ export function getNotificationPath({ targetType, targetId }: InboxNotification)
 
 /** `profile` is null for a deleted user, and undefined when it has not loaded. */
 export function getActorName(profile: Profile | null | undefined): string {
-  if (profile === null) return i18n.t('profile.deletedUser');
-  return profile?.displayName ?? i18n.t('notifications.unknownActor');
+  return getDisplayName(profile) ?? i18n.t('notifications.unknownActor');
 }
 
 export function formatNotificationTitle({ kind }: InboxNotification, actorName: string): string {

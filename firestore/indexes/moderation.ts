@@ -1,3 +1,10 @@
-import type { IndexDefinition } from './defineIndex';
+import { defineGroupField, defineIndex, type IndexDefinition } from './defineIndex';
 
-export const moderationIndexes: IndexDefinition[] = [];
+export const moderationIndexes: IndexDefinition[] = [
+  defineIndex('moderationCases', ['status', 'statusChangedAt']),
+  defineIndex('moderationCases', ['status', ['statusChangedAt', 'desc']]),
+  defineIndex('moderationCases', ['hasSuspension', ['statusChangedAt', 'desc']]),
+  defineIndex('reports', ['caseId', 'status']),
+  defineIndex('reports', ['caseId', 'targetOwnerId', ['createdAt', 'desc']]),
+  defineGroupField('comments', 'authorId'),
+];

@@ -1,1 +1,4 @@
 export * from './callables';
+export * from './decisions';
+export * from './moderationCase';
+export * from './report';

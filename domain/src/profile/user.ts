@@ -1,4 +1,5 @@
 import type { City, Locale } from '../common';
+import type { Suspension } from '../moderation';
 import type { NotificationPreferences } from '../notifications';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
@@ -16,17 +17,21 @@ export type User = NotificationPreferences & {
   verifiedEmail: string | null;
   role: 'student' | 'moderator';
   status: 'active' | 'suspended' | 'deleted';
+  /** Present while `status` is `suspended`. */
+  suspension?: Suspension;
+  /** True while moderation keeps the name and avatar out of the profile. */
+  isProfileHidden?: boolean;
   blockedIds: string[];
   blockedByIds: string[];
   locale: Locale;
   createdAt: number;
 };
 
-/** `profiles/{uid}`: the part of a user that other users can read. */
+/** `profiles/{uid}`: the part of a user that other users can read. A hidden name is empty. */
 export type Profile = Pick<
   User,
   'id' | 'displayName' | 'avatarUrl' | 'universityId' | 'verified' | 'createdAt'
->;
+> & { isSuspended?: boolean };
 
 export type University = {
   id: string;

@@ -84,6 +84,21 @@ export function defineCallable<Name extends CallableName>(
   return defineAuthorizedCallable(name, authorizeActiveUser, handler);
 }
 
+async function authorizeModerator(services: Services, request: CallableRequest) {
+  const user = await authorizeActiveUser(services, request);
+  if (user.role !== 'moderator') {
+    throw new AppError('not_allowed', `Role ${user.role} cannot call this function.`);
+  }
+  return user;
+}
+
+export function defineModeratorCallable<Name extends CallableName>(
+  name: Name,
+  handler: Handler<Name, User>,
+) {
+  return defineAuthorizedCallable(name, authorizeModerator, handler);
+}
+
 export function defineAccountCallable<Name extends CallableName>(
   name: Name,
   allowedStates: readonly AccountState[],

@@ -25,8 +25,9 @@ export function writeUser(db: Firestore, transaction: Transaction, { id, ...user
   const createdAt = Timestamp.fromMillis(user.createdAt);
   transaction.set(db.doc(`users/${id}`), { ...user, createdAt });
   transaction.set(db.doc(`profiles/${id}`), {
-    displayName: user.displayName,
-    avatarUrl: user.avatarUrl,
+    ...(user.status === 'suspended' && { isSuspended: true }),
+    displayName: user.isProfileHidden ? '' : user.displayName,
+    avatarUrl: user.isProfileHidden ? null : user.avatarUrl,
     universityId: user.universityId,
     verified: user.verified,
     createdAt,

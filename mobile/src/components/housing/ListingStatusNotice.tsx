@@ -1,5 +1,6 @@
-import { getUnansweredReminder, type Listing } from '@cortile/domain';
+import { buildReportTarget, getUnansweredReminder, type Listing } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { Notice } from '../ui/Notice';
 import { AvailabilityPrompt } from './AvailabilityPrompt';
 
@@ -10,6 +11,10 @@ export function ListingStatusNotice({ listing, isOwner }: Props) {
   const reminder = isOwner ? getUnansweredReminder(listing) : null;
   if (listing.status === 'active') {
     return reminder && <AvailabilityPrompt listing={listing} closesAt={reminder.closesAt} />;
+  }
+  if (listing.status === 'hidden') {
+    const target = buildReportTarget('listing', listing.id, listing.ownerId);
+    return <HiddenNotice target={target} title={t('housing.statusNotices.hidden')} />;
   }
   const texts =
     reminder && listing.status === 'taken'

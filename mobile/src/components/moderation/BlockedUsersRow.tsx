@@ -1,3 +1,14 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../ui/ListRow';
+
 export function BlockedUsersRow() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="ban-outline"
+      label={t('moderation.blockedUsers.title')}
+      onPress={() => router.push('/settings/blocked-users')}
+    />
+  );
 }

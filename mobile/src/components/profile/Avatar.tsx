@@ -22,7 +22,7 @@ export function Avatar({ profile, size = 44 }: Props) {
   if (profile?.avatarUrl) return <MediaImage url={profile.avatarUrl} style={shape} />;
   return (
     <View aria-hidden style={[styles.initials, shape]}>
-      {profile ? (
+      {profile?.displayName ? (
         <AppText
           variant="bodyBold"
           color="brand"

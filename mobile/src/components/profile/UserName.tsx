@@ -1,6 +1,7 @@
 import type { Profile } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getDisplayName } from '../../utils/profile/displayName';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -16,7 +17,7 @@ export function UserName({ profile, variant = 'cardTitle' }: Props) {
   return (
     <Row gap={4} style={{ flexShrink: 1 }}>
       <AppText variant={variant} numberOfLines={1}>
-        {profile === null ? t('profile.deletedUser') : (profile?.displayName ?? '…')}
+        {getDisplayName(profile) ?? '…'}
       </AppText>
       {profile?.verified && (
         <View accessible role="img" aria-label={t('profile.verified')}>

@@ -4,8 +4,10 @@ import { formatDate } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { Avatar } from './Avatar';
+import { ProfileLink } from './ProfileLink';
 import { UserName } from './UserName';
 
+/** `isLarge` is for the header of a profile. Elsewhere the summary links to that profile. */
 type Props = Readonly<{ userId: string; isLarge?: boolean }>;
 
 export function UserSummary({ userId, isLarge }: Props) {
@@ -17,8 +19,8 @@ export function UserSummary({ userId, isLarge }: Props) {
     profile.verified ? university?.shortName : t('profile.notVerified'),
     t('profile.joined', { date: formatDate(profile.createdAt, 'monthYear') }),
   ];
-  return (
-    <Row gap={12}>
+  const content = (
+    <>
       <Avatar profile={profile} size={isLarge ? 64 : 44} />
       <Column grow>
         <UserName profile={profile} variant={isLarge ? 'heading' : 'cardTitle'} />
@@ -28,6 +30,11 @@ export function UserSummary({ userId, isLarge }: Props) {
           </AppText>
         )}
       </Column>
-    </Row>
+    </>
+  );
+  return isLarge ? (
+    <Row gap={12}>{content}</Row>
+  ) : (
+    <ProfileLink userId={userId}>{content}</ProfileLink>
   );
 }

@@ -1,4 +1,4 @@
-import type { Listing } from '@cortile/domain';
+import { buildReportTarget, type Listing } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CostBreakdown } from '../../components/housing/CostBreakdown';
@@ -9,7 +9,10 @@ import { ListingStatusNotice } from '../../components/housing/ListingStatusNotic
 import { LowRentNotice } from '../../components/housing/LowRentNotice';
 import { RentComparison } from '../../components/housing/RentComparison';
 import { RentLine } from '../../components/housing/RentLine';
+import { ReportButton } from '../../components/moderation/ReportButton';
 import { UserCard } from '../../components/profile/UserCard';
+import { FavoriteButton } from '../../components/saved/FavoriteButton';
+import { ScamWarning } from '../../components/scams/ScamWarning';
 import { AppText } from '../../components/ui/AppText';
 import { DetailLayout } from '../../components/ui/DetailLayout';
 import { Column, Row } from '../../components/ui/Flex';
@@ -28,6 +31,7 @@ import { getAreaName } from '../../utils/housing/listingText';
 function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
   const { t } = useTranslation();
   const isOwner = listing.ownerId === useUserId();
+  const reportTarget = buildReportTarget('listing', listing.id, listing.ownerId);
   const shareActions = useShareActions(`/listings/${listing.id}`, listing.title);
   const { openConversation, isOpening } = useOpenConversation();
 
@@ -57,7 +61,13 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
   return (
     <DetailLayout
       photos={listing.photos}
-      actions={<MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />}
+      actions={
+        <>
+          <FavoriteButton targetType="listing" target={listing} />
+          <MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />
+          <ReportButton target={reportTarget} />
+        </>
+      }
       footer={footer}
     >
       <ListingStatusNotice listing={listing} isOwner={isOwner} />
@@ -74,6 +84,9 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
           </AppText>
         </Row>
       </Column>
+      {!isOwner && (
+        <ScamWarning text={`${listing.title}\n${listing.description}`} target={reportTarget} />
+      )}
       <LowRentNotice listing={listing} isOwner={isOwner} />
       <DepositCapNotice priceMonthly={listing.priceMonthly} deposit={listing.deposit} />
       <ListingFacts listing={listing} />

@@ -1,16 +1,18 @@
+import { buildReportTarget } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { HiddenNotice } from '../../components/moderation/HiddenNotice';
 import { OwnerContent } from '../../components/profile/OwnerContent';
 import { ProfileMenu } from '../../components/profile/ProfileMenu';
 import { UserSummary } from '../../components/profile/UserSummary';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { useUserId } from '../../hooks/auth/useUserId';
+import { useCurrentUser } from '../../hooks/profile/useCurrentUser';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const userId = useUserId();
+  const { id: userId, isProfileHidden } = useCurrentUser();
   const actions = (
     <>
       <IconButton
@@ -25,6 +27,17 @@ export function ProfileScreen() {
       />
     </>
   );
+  const listHeader = (
+    <>
+      {isProfileHidden && (
+        <HiddenNotice
+          target={buildReportTarget('user', userId, userId)}
+          title={t('moderation.hiddenProfile')}
+        />
+      )}
+      <ProfileMenu />
+    </>
+  );
   return (
     <Screen
       header={
@@ -33,7 +46,7 @@ export function ProfileScreen() {
         </TabHeader>
       }
     >
-      <OwnerContent ownerId={userId} header={<ProfileMenu />} />
+      <OwnerContent ownerId={userId} header={listHeader} />
     </Screen>
   );
 }

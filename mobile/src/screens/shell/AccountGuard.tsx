@@ -1,9 +1,11 @@
+import { ModerationHost } from '../../components/moderation/ModerationHost';
 import { CurrentUserContext, useOwnAccount } from '../../hooks/profile/useCurrentUser';
+import { SuspendedScreen } from '../moderation/SuspendedScreen';
 import { ProfileSetupScreen } from '../profile/ProfileSetupScreen';
 import { HomeStack } from './HomeStack';
 import { StartupScreen } from './StartupScreen';
 
-/** Profile setup renders in place of the route, so a deep link survives it. */
+/** Profile setup and a suspension render in place of the route, so a deep link survives them. */
 export function AccountGuard() {
   const { data: user, error, refetch } = useOwnAccount();
   if (user === undefined || user?.status === 'deleted') {
@@ -12,7 +14,14 @@ export function AccountGuard() {
   if (user === null) return <ProfileSetupScreen />;
   return (
     <CurrentUserContext value={user}>
-      <HomeStack />
+      {user.status === 'suspended' ? (
+        <SuspendedScreen />
+      ) : (
+        <>
+          <HomeStack />
+          <ModerationHost />
+        </>
+      )}
     </CurrentUserContext>
   );
 }

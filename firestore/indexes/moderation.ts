@@ -1,4 +1,4 @@
-import { defineGroupField, defineIndex, type IndexDefinition } from './defineIndex';
+import { defineIndex, type IndexDefinition } from './defineIndex';
 
 export const moderationIndexes: IndexDefinition[] = [
   defineIndex('moderationCases', ['status', 'statusChangedAt']),
@@ -6,5 +6,4 @@ export const moderationIndexes: IndexDefinition[] = [
   defineIndex('moderationCases', ['hasSuspension', ['statusChangedAt', 'desc']]),
   defineIndex('reports', ['caseId', 'status']),
   defineIndex('reports', ['caseId', 'targetOwnerId', ['createdAt', 'desc']]),
-  defineGroupField('comments', 'authorId'),
 ];

@@ -1,1 +1,1 @@
-export {};
+export { notifyItemMatches, notifyListingMatches } from './matchTriggers';

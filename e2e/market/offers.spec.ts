@@ -2,7 +2,7 @@ import { DAY_MS } from '@cortile/domain';
 import { buildOfferDocument } from '../../dev/seed/builders/item';
 import { db, expect, test } from '../support/fixtures';
 import { confirmAction, createItem, getOfferCard, openItem, sendOffer } from '../support/market';
-import { confirmDialog, getButton, getField, getText, openTab } from '../support/page';
+import { confirmDialog, getButton, getField, openTab } from '../support/page';
 
 test('a buyer withdraws, swaps, asks for a free item and follows it all in My offers', async ({
   openStudent,

@@ -54,6 +54,24 @@ describe('context', () => {
   });
 });
 
+describe('scoring', () => {
+  test('adds up evidence that is too weak alone', () => {
+    const fragments = ['send me 100', 'there is a queue for the room'];
+    expect(fragments.flatMap(detectScamSignals)).toEqual([]);
+    expect(detectScamSignals(fragments.join(', '))).toEqual(['advancePayment']);
+  });
+
+  test('flags a full script despite a benign phrase', () => {
+    const text = 'Send the deposit by MoneyGram today to hold the room, then we meet in person';
+    expect(detectScamSignals(text)).toContain('moneyTransfer');
+  });
+
+  test('omits a signal that another supersedes', () => {
+    const signals = detectScamSignals('Buy a gift card and send me the 16 digit code');
+    expect(signals).toEqual(['giftCard']);
+  });
+});
+
 describe('spelling', () => {
   test.each([
     ['capitals', 'PAY BY WESTERN UNION', 'moneyTransfer'],

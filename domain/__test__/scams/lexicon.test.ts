@@ -1,19 +1,19 @@
-import { getPhrases } from '../../src/scams/lexicon';
-import * as lexicon from '../../src/scams/lexicon/concepts';
+import * as lexicon from '../../src/scams/lexicon';
+import { getPhrases } from '../../src/scams/phrases';
 import { tokenizeText } from '../../src/scams/tokenize';
 
 const concepts = Object.keys(lexicon);
 const phrases = concepts.flatMap(getPhrases);
 
 test('every phrase starts with a required slot', () => {
-  expect(phrases.filter(([firstSlot]) => firstSlot.kind !== 'required')).toEqual([]);
+  expect(phrases.filter(([slot]) => slot.isOptional || slot.isForbidden)).toEqual([]);
 });
 
 test('every literal term is a word that the tokenizer can output', () => {
   const unreachableTerms = phrases
     .flat()
     .flatMap((slot) => slot.terms)
-    .filter((term) => !/^(?:\.{3}|#0{0,2}|_[a-z_]+|[a-z_]{1,14}\*)$/.test(term))
+    .filter((term) => !/^(?:\.{3}|#0?|<\w+>|_[a-z_]+|[a-z_]{1,12}\*)$/.test(term))
     .filter((term) => tokenizeText(term)[0]?.word !== term);
 
   expect(unreachableTerms).toEqual([]);
@@ -24,9 +24,11 @@ test('concept references exist and form no cycle', () => {
   function checkReferences(concept, ancestors) {
     expect(concepts).toContain(concept);
     expect(ancestors).not.toContain(concept);
-    const slots = getPhrases(concept).flat();
-    for (const reference of new Set(slots.flatMap((slot) => slot.concepts))) {
-      checkReferences(reference, [...ancestors, concept]);
+    const terms = getPhrases(concept)
+      .flat()
+      .flatMap((slot) => slot.terms);
+    for (const reference of new Set(terms.filter((term) => term.startsWith('<')))) {
+      checkReferences(reference.slice(1, -1), [...ancestors, concept]);
     }
   }
 

@@ -1,24 +1,31 @@
-import type { Concept } from './lexicon';
-import { createMentionFinder, type MentionFinder } from './mentions';
-import { RULES, type Rule } from './rules';
+import { SCORE_THRESHOLD, SHARED_WEIGHTS, SIGNAL_EVIDENCE, type Evidence } from './evidence';
+import { createMentionFinder, type Mention, type MentionFinder } from './mentions';
+import type { Concept } from './phrases';
 import { SCAM_SIGNALS, type ScamSignal } from './signals';
+import { tokenizeText } from './tokenize';
 
-function matchesRule(rule: Rule, findMentions: MentionFinder): boolean {
-  const { trigger, inSentence, inText = [], twoOf, unless = [] } = rule;
-  const isMentioned = (concept: Concept) => findMentions([concept]).length > 0;
-  const triggerSentences = new Set(
-    findMentions(trigger)
-      .filter((mention) => !mention.isInquiry)
-      .map((mention) => mention.sentenceIndex),
+/** Discounts what the text only asks about. */
+const INQUIRY_FACTOR = 0.5;
+/** Discounts sentences without the subject, so that length alone does not raise a signal. */
+const OFF_SUBJECT_FACTOR = 0.5;
+
+function scoreEvidence(evidence: Evidence, findMentions: MentionFinder): number {
+  const { subject, qualifier = subject, weights } = evidence;
+  const subjectSentences = new Set(
+    subject.flatMap(findMentions).map((mention) => mention.sentenceIndex),
   );
-  return (
-    triggerSentences.size > 0 &&
-    (!inSentence ||
-      findMentions(inSentence).some((mention) => triggerSentences.has(mention.sentenceIndex))) &&
-    inText.every((concepts) => concepts.some(isMentioned)) &&
-    (!twoOf || twoOf.filter(isMentioned).length >= 2) &&
-    !unless.some(isMentioned)
-  );
+  if (subjectSentences.size === 0 || qualifier.flatMap(findMentions).length === 0) return 0;
+
+  const getFactor = ({ isInquiry, sentenceIndex }: Mention) =>
+    (isInquiry ? INQUIRY_FACTOR : 1) *
+    (subjectSentences.has(sentenceIndex) ? 1 : OFF_SUBJECT_FACTOR);
+
+  let score = 0;
+  for (const [concept, weight] of Object.entries({ ...SHARED_WEIGHTS, ...weights })) {
+    const factors = new Set(findMentions(concept as Concept).map(getFactor));
+    if (factors.size > 0) score += weight > 0 ? weight * Math.max(...factors) : weight;
+  }
+  return score;
 }
 
 /**
@@ -26,15 +33,11 @@ function matchesRule(rule: Rule, findMentions: MentionFinder): boolean {
  * `SCAM_SIGNALS`. Runs in time linear in the length of `text`.
  */
 export function detectScamSignals(text: string): ScamSignal[] {
-  const findMentions = createMentionFinder(text);
-  const signals = SCAM_SIGNALS.filter((signal) =>
-    RULES[signal].some((rule) => matchesRule(rule, findMentions)),
+  const findMentions = createMentionFinder(tokenizeText(text));
+  const signals = SCAM_SIGNALS.filter(
+    (signal) => scoreEvidence(SIGNAL_EVIDENCE[signal], findMentions) >= SCORE_THRESHOLD,
   );
-  if (signals.length === 0) return signals;
-
-  // A warning quotes the script that it warns of, but scammers also cite fraud as their pretext.
-  const isWarning =
-    findMentions(['scamWarning', 'reportedRequest']).length > 0 &&
-    findMentions(['fraudPretext']).length === 0;
-  return isWarning ? [] : signals;
+  return signals.filter(
+    (signal) => !SIGNAL_EVIDENCE[signal].supersededBy?.some((other) => signals.includes(other)),
+  );
 }

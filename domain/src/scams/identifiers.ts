@@ -7,6 +7,8 @@ const BOOKING_BRAND =
   /airbnb|booking|tripadvisor|vrbo|spotahome|uniplaces|housinganywhere|idealista|immobiliare/;
 const PAYMENT_BRAND =
   /subito|vinted|ebay|wallapop|paypal|poste|inpost|dhl|fedex|brt|gls|nexi|cortile/;
+const CHECKOUT_WORD =
+  /pay|paga|checkout|secur|sicur|verif|conf[ei]rm|claim|ricev|prenot|reserv|order|ordin/;
 
 /** True when `host` names a brand that is not its registered name, as in "airbnb-rooms.example". */
 function imitatesBrand(host: string, brandPattern: RegExp): boolean {
@@ -26,7 +28,7 @@ function replaceUrl(chunk: string): string {
   if (imitatesBrand(host, BOOKING_BRAND)) return `_url_fake_booking${punctuation}`;
   if (imitatesBrand(host, PAYMENT_BRAND)) return `_url_fake_payment${punctuation}`;
   if (BOOKING_BRAND.test(host)) return `${path ? '_url_booking' : '_booking_site'}${punctuation}`;
-  return `_url${punctuation}`;
+  return `${CHECKOUT_WORD.test(chunk) ? '_url_checkout' : '_url'}${punctuation}`;
 }
 
 /** Replaces IBANs and URLs in normalized `text` with placeholder words that lexicons can name. */

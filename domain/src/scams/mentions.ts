@@ -1,6 +1,5 @@
-import type { Concept } from './lexicon';
-import { createPhraseFinder, type PhraseFinder } from './phrases';
-import { tokenizeText, type Token } from './tokenize';
+import { createPhraseFinder, type Concept, type PhraseFinder } from './phrases';
+import type { Token } from './tokenize';
 
 /** An occurrence of a concept that is not negated. */
 export interface Mention {
@@ -9,11 +8,10 @@ export interface Mention {
   isInquiry: boolean;
 }
 
-/** Returns the mentions of any of `concepts`. */
-export type MentionFinder = (concepts: readonly Concept[]) => Mention[];
+export type MentionFinder = (concept: Concept) => Mention[];
 
 /** Bounds a negation in text without punctuation, where a clause has no detectable end. */
-const MAX_NEGATED_TOKENS = 12;
+const MAX_NEGATED_TOKENS = 8;
 
 /** Maps the index of each token inside a `closedNegation` to the end of that phrase. */
 function findClosedEnds(findPhrases: PhraseFinder): Map<number, number> {
@@ -46,8 +44,7 @@ function findNegatedIndexes(tokens: readonly Token[], findPhrases: PhraseFinder)
   return negatedIndexes;
 }
 
-export function createMentionFinder(text: string): MentionFinder {
-  const tokens = tokenizeText(text);
+export function createMentionFinder(tokens: readonly Token[]): MentionFinder {
   const findPhrases = createPhraseFinder(tokens);
   const negatedIndexes = findNegatedIndexes(tokens, findPhrases);
   const findStarts = (concept: Concept) => [...findPhrases(concept).keys()];
@@ -55,13 +52,13 @@ export function createMentionFinder(text: string): MentionFinder {
     findStarts('politeRequest').map((start) => tokens[start]?.sentenceIndex),
   );
 
-  return (concepts) =>
-    concepts
-      .flatMap(findStarts)
+  const mentionsByConcept: Partial<Record<Concept, Mention[]>> = {};
+  return (concept) =>
+    (mentionsByConcept[concept] ??= findStarts(concept)
       .filter((start) => !negatedIndexes.has(start))
       .flatMap((start) => tokens[start] ?? [])
       .map(({ sentenceIndex, isQuestion }) => ({
         sentenceIndex,
         isInquiry: isQuestion && !requestSentences.has(sentenceIndex),
-      }));
+      })));
 }

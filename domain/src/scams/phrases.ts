@@ -1,42 +1,66 @@
-import { getPhrases, type Concept, type Phrase, type Slot } from './lexicon';
+import * as lexicon from './lexicon';
 import type { Token } from './tokenize';
 
+export type Concept = keyof typeof lexicon;
+
 /** Maps the index of each match's first token to the indexes that follow its possible last tokens. */
-export type Matches = Map<number, number[]>;
+export type Matches = Map<number, Set<number>>;
 
 export type PhraseFinder = (concept: Concept) => Matches;
 
+interface Slot {
+  terms: string[];
+  isOptional: boolean;
+  isForbidden: boolean;
+}
+
 const MAX_GAP_TOKENS = 4;
-const MAX_PREFIX_LENGTH = 14;
-const GAP_BLOCKERS = ['not', 'no', 'never', 'non', 'mai'];
+const MAX_PREFIX_LENGTH = 12;
+const GAP_BLOCKER = /^(?:not|no|never|non|mai)$/;
+
+const phrasesByConcept: Partial<Record<Concept, Slot[][]>> = {};
+
+function parseSlot(source: string): Slot {
+  return {
+    terms: source.replace(/[!?]/, '').split('|'),
+    isOptional: source === '...' || source.endsWith('?'),
+    isForbidden: source.startsWith('!'),
+  };
+}
+
+/** Parses `concept` on first use, because the app loads this module at start-up. */
+export function getPhrases(concept: Concept): Slot[][] {
+  return (phrasesByConcept[concept] ??= lexicon[concept]
+    .trim()
+    .split(/[,\n]\s*/)
+    .map((phrase) => phrase.split(' ').map(parseSlot)));
+}
 
 /** Returns every lexicon term that matches `word`. */
 function listTerms(word: string): string[] {
-  if (/^\d/.test(word)) {
-    return [word, ...['#', '#0', '#00'].filter((term) => word.endsWith(term.slice(1)))];
-  }
+  if (/^\d/.test(word)) return word.endsWith('0') ? [word, '#', '#0'] : [word, '#'];
   const length = Math.min(word.length, MAX_PREFIX_LENGTH);
   return [word, ...Array.from({ length }, (_, index) => `${word.slice(0, index + 1)}*`)];
 }
 
 function indexTerms(tokens: readonly Token[]): Map<string, Matches> {
-  const matchesByTerm = new Map<string, Matches>();
+  const gaps: Matches = new Map();
+  const matchesByTerm = new Map([['...', gaps]]);
   tokens.forEach(({ word }, index) => {
+    const ends = new Set([index + 1]);
     for (const term of listTerms(word)) {
-      const matches = matchesByTerm.get(term) ?? new Map<number, number[]>();
-      matchesByTerm.set(term, matches.set(index, [index + 1]));
+      const matches: Matches = matchesByTerm.get(term) ?? new Map<number, Set<number>>();
+      matchesByTerm.set(term, matches.set(index, ends));
     }
+
+    const gapEnds = new Set<number>();
+    for (const token of tokens.slice(index, index + MAX_GAP_TOKENS)) {
+      if (GAP_BLOCKER.test(token.word)) break;
+      gapEnds.add(index + gapEnds.size + 1);
+    }
+    gaps.set(index, gapEnds);
   });
   return matchesByTerm;
-}
-
-function listGapEnds(tokens: readonly Token[], start: number): number[] {
-  const ends = [start];
-  for (const { word } of tokens.slice(start, start + MAX_GAP_TOKENS)) {
-    if (GAP_BLOCKERS.includes(word)) break;
-    ends.push(start + ends.length);
-  }
-  return ends;
 }
 
 /**
@@ -46,48 +70,41 @@ function listGapEnds(tokens: readonly Token[], start: number): number[] {
 export function createPhraseFinder(tokens: readonly Token[]): PhraseFinder {
   const matchesByTerm = indexTerms(tokens);
   const matchesByConcept: Partial<Record<Concept, Matches>> = {};
-  const hasTerm = (term: string) => matchesByTerm.has(term);
-  const hasConcept = (concept: Concept) => findPhrases(concept).size > 0;
 
-  function findAlternatives({ terms, concepts }: Slot): Matches[] {
-    const alternatives = concepts.map(findPhrases);
-    for (const term of terms) {
-      const matches = matchesByTerm.get(term);
-      if (matches) alternatives.push(matches);
+  function findTerm(term: string): Matches | undefined {
+    if (term.startsWith('<') && !matchesByTerm.has(term)) {
+      matchesByTerm.set(term, findPhrases(term.slice(1, -1) as Concept));
     }
-    return alternatives;
+    return matchesByTerm.get(term);
   }
 
-  /** Returns a function from a token index to the indexes at which `slot` can end. */
-  function createSlotMatcher(slot: Slot): (index: number) => number[] {
-    const alternatives = findAlternatives(slot);
-    return (index) => {
-      if (slot.kind === 'gap') return listGapEnds(tokens, index);
-      const ends = alternatives.flatMap((matches) => matches.get(index) ?? []);
-      if (slot.kind === 'forbidden') return ends.length > 0 ? [] : [index];
-      return slot.kind === 'optional' ? [index, ...ends] : ends;
-    };
-  }
-
-  function isSatisfiable({ kind, terms, concepts }: Slot): boolean {
-    return kind !== 'required' || terms.some(hasTerm) || concepts.some(hasConcept);
-  }
-
-  function addPhraseMatches(phrase: Phrase, matches: Matches): void {
-    const starts = findAlternatives(phrase[0]).flatMap((alternative) => [...alternative.keys()]);
-    const slotMatchers = phrase.map(createSlotMatcher);
-    for (const start of starts) {
-      const ends = slotMatchers
-        .reduce((indexes, matchSlot) => [...new Set(indexes.flatMap(matchSlot))], [start])
-        .filter((end) => tokens[end - 1]?.sentenceIndex === tokens[start]?.sentenceIndex);
-      if (ends.length > 0) matches.set(start, [...new Set(ends.concat(matches.get(start) ?? []))]);
+  /** Returns the indexes at which `slot` can end when it begins at one of `starts`. */
+  function matchSlot(starts: Set<number>, slot: Slot): Set<number> {
+    if (starts.size === 0) return starts;
+    const ends = new Set(slot.isOptional || slot.isForbidden ? starts : null);
+    for (const term of slot.terms) {
+      const matches = findTerm(term);
+      if (!matches) continue;
+      for (const start of starts) {
+        matches
+          .get(start)
+          ?.forEach((end) => (slot.isForbidden ? ends.delete(start) : ends.add(end)));
+      }
     }
+    return ends;
   }
 
   function searchConcept(concept: Concept): Matches {
     const matches: Matches = new Map();
     for (const phrase of getPhrases(concept)) {
-      if (phrase.every(isSatisfiable)) addPhraseMatches(phrase, matches);
+      for (const term of phrase[0]?.terms ?? []) {
+        findTerm(term)?.forEach((_, start) => {
+          for (const end of phrase.reduce(matchSlot, new Set([start]))) {
+            if (tokens[end - 1]?.sentenceIndex !== tokens[start]?.sentenceIndex) continue;
+            matches.set(start, (matches.get(start) ?? new Set<number>()).add(end));
+          }
+        });
+      }
     }
     return matches;
   }

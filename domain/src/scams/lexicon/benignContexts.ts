@@ -1,113 +1,136 @@
-/** The writer is the one who pays. */
-export const payerVoice = `
-  i|we <auxiliary>? <auxiliary>? <auxiliary>? pay|paid|paying|transfer|wire|wired, i can do
-  i used|received|collected, i <auxiliary> get|receive|collect money
-  i <auxiliary>? <auxiliary>? <auxiliary>? send|sent|transferred|bring you? the|a|my? <money>
-  my parents|father|dad|mother|mum|mom|family|brother|uncle|cousin <auxiliary>? is|has? <auxiliary>? send*|sent|wire*|transfer*|pay|pays|paid
-  money home, from home, from my parents|family|dad|father, my|the deposit back
+export const auxiliary = `
+  can, could, will, would, shall, should, am, have, had, need, want, like, prefer, going, happy
+  to, already, just, also, only, rather, usually`;
 
-  posso|devo|dovrei|potrei|vorrei|preferisco|dobbiamo|possiamo anche|gia? pagar*|versar*|anticipar*|ricaricar*
-  pago, paghero, versero, ti|le verso, ho gia|appena? pagato|versato
-  mando|invio|giro|mandarti|porto subito? il|la|i|un|una|l? <money>
-  faccio|farti|farle subito? il|la|un|una <money>|ricarica
-  ho gia|appena? fatto|mandato|inviato il|la|i|un|una|l? <money>|ricarica
-  miei|padre|madre|famiglia ... manda|mandano|mandato|inviano|inviato|ricaricano|ricaricato
-  dai miei, soldi a casa, ho gia|appena? ricaricato|ritirato, devo ritirare, usavo
-  te lo|la|li mando|giro|pago|do <day>`;
+/** The writer, or the writer's family, is the one who pays. */
+export const payerVoice = `
+  i|we <auxiliary>? <auxiliary>? <auxiliary>? pay|paid|paying|refunded|transfer|wire*|bring|won
+  i <auxiliary>? <auxiliary>? send|sent you? the|a|my? <money>, money home, my deposit
+  deposit back, pay you, from home, i ... get|collect|receive money, my parents
+  my father|dad|mother|mum|mom|family|uncle ... sen*|<paying>, got|have a|an ... <giftCard>
+
+  posso|devo|dovrei|potrei|vorrei|preferisco|dobbiamo ... <paying>|ricaric*|ritirare, pago
+  paghero, ti|le verso
+  ho gia|appena? pagato|versato|rimandato|restituito|ricaricato|ritirato|vinto
+  ho un|una <giftCard>
+  mando|invio|giro|porto|faccio|farti|fatto il|la|i|un|una|l <money>|ricarica, i|dai miei !<money>
+  padre|madre|famiglia ... mand*|invi*|ricaric*|<paying>, regalato`;
 
 /** The writer is looking for a room. */
 export const seekerVoice = `
-  i <auxiliary> <auxiliary>? <auxiliary>? see|view|visit it|the
-  can|could|may i ... see|view|visit|come, i can not visit|view, i can not see|check it|the
-  am very|really|still interested, i can not come for, can not come for|to a|the? view*|visit*|see
-  more photos, send me? a|the|some? video*, looking for a ... room|flat|apartment
-  need a room|place, my visa|admission|airbnb|hostel|classes|course, for|because of? the? visa
-  i will? arrive|land, am arriving|interested, i am a|an? ... student, how much
-  about|in|is|like your room|flat, saw|seen your ad|listing, tell me the <money>|price
+  i <auxiliary> <auxiliary>? <auxiliary>? see|view|visit !you, can|could|may i !have
+  i can not visit|view|see, not come for|to a|the? <viewing>, need a room|place
+  send me? a|the? video, tell me the <money>, am ... interested|student, looking for
+  my visa|admission, i will? arrive|land, how much, your room|flat, more photos
 
-  vorrei|voglio|preferisco|preferirei|posso|potrei prima|almeno? veder*|visitar*
-  venire a vederla io, cerco ... stanza|casa|singola|posto, il visto, sono interessat*
-  sono uno|una student*, quanto|quant e|costa|chied*|viene, ho visto ... annuncio
-  non posso|riesco a? venire a veder*|visitar*, ho trovato, non posso|riesco a? visitarl*|vederl*
-  qualche|altre foto, un video della`;
+  vorrei, preferirei, posso|potrei|voglio prima? veder*|visitar*|venire|passare, cerco, il visto
+  sono ... interessat*|student*, quanto, quant, arrivo, altre|qualche foto
+  non posso|riesco a? venire a veder*|visitar*, non posso|riesco a? visitarl*|vederl*`;
 
 export const inPerson = `
-  in person, face to face, by hand, personally, when we meet, when you come|pick|collect
-  on|at pickup|collection|handover, see you at|on|there|tomorrow|then|later, meet me at
-  let|lets meet, pay ... at the door|entrance, pickup in|from|at|near, pick it up !in
-  when you get|take|see it|them|here, cash on delivery, at the handover, on the spot
-  at the viewing|visit, come and|to? see|view|visit|try|check|look, come by|over|round
+  in person, face to face, by hand, when we meet, when you come|pick|collect|see|get|have
+  see you !are|have, on|at pickup|collection|handover|delivery, meet me|at, you pick it|them up
+  at the viewing|flat, come and|to? see|view|try|check|by|over, cash only|is|or
+  in|only|otherwise cash
 
-  di persona !non, dal vivo, personalmente, a mano !non|no, quando ci vediamo|incontriamo
-  quando vieni|passi|viene|ritiri, al ritiro, alla visita
-  vieni|venga|venite|venire|passa|passare pure? a veder*|provar*|visitar*
-  quando lo|la|li|le prendi|ritiri|vedi|provi, alla consegna, sul posto, allo scambio
-  all ingresso, ritiro a|in|zona !contanti, ci vediamo, ci troviamo davanti|li|alle, vediamoci
-  te lo|la porto`;
+  di persona, dal vivo, a mano !non|no, ci vediamo|incontriamo|troviamo, vediamoci, al ritiro
+  quando lo|la? vieni|passi|ritiri|prendi|vedi|provi, alla visita|consegna, sul posto
+  vieni|venite|passa|passare pure? a veder*|provar*, te lo|la porto, solo contanti, contanti o`;
 
 /** The payment follows a viewing or the signature. */
-export const viewingFirst = `
-  after|once|when|at|on|upon ... sign|signing|signed|signature
-  after|once the|your|you|we? have? viewing|visit|seeing|seen|viewed|visited, we have? sign|signed
-  you have? signed, on move in day, when|day you move in, as per the? contract
-  contract|lease is? signed, see|view|visit ... first, you have? saw|seen|liked|visited|viewed
-  thanks for coming, nice|great|good to? meet*, as agreed, signed the contract|lease
-  not pay|send anything, nothing to pay
+export const afterViewing = `
+  sign !in|up|of, signing !in|up, signed !contract|lease, signature
+  after|once the|you|we? have? viewing|visit|seeing|seen, see|view|visit|look it? first
+  you have? saw|seen|liked|visited, thanks for coming, as agreed, move in day, when you move in
+  registered contract|lease, contract|lease is registered, at the end, when you leave
+  nothing to pay, not pay|send anything
 
-  alla|della firma, dopo|volta la|aver*|che? l? hai? firma*|visita|vist*, quando firm*
-  prima ... ved*|vieni|firm* ... poi, firmiamo, hai|ha gia? vist*, ti|le sia|e piaciuta
-  come d? accord*|concordato, abbiamo firmato, contratto e? registrato, firmato tutto|il
-  contratto e firmato, come da contratto, in agenzia, hai firmato, a contratto firmato
-  giorno del contratto, quando|che entri`;
+  firma, firmar*, firmi*, abbiamo|hai|e|a contratto? firmato
+  dopo la|aver*|che? l? hai? visita|vist*, prima la? ved*|vieni, hai|ha gia? vist*, piaciut*
+  come d? accord*|concordato, da contratto, in agenzia, registr* ... contratto
+  contratto ... registrat*, quando entri|lasci|esci, a fine`;
 
-/** Money between people who already live or study together. */
-export const sharedExpense = `
-  your share|half|part, you owe, pay me back, split, gas|electricity|water|internet|wifi bill
-  for the bills, pizza, groceries, dinner, birthday, graduation gift|present
+/** Someone shows the room, or the writer invites the reader to arrange it. */
+export const viewingOffer = `
+  flatmate*|roommate*|sister|brother|friend|mum|neighbo*|porter|she|he ... show*|viewing*|open !me
+  viewings|visits|visite ... <day>, she|he lives|is there, can|will show you, happy to show
+  welcome|free to <viewing>|come, can|will let you in, video call|tour
+  message|text|call|write|contact|dm me|us? to|for|if, let me know, how|what about
+  when i am|get back
 
-  a testa, tua parte|quota, mi devi #, bolletta, per le bollette, la spesa, cena, compleanno
-  regalo di laurea, colletta`;
+  coinquilin*|sorella|fratello|amic*|madre|mamma|portiere|inquilin* ... ... <viewing>|apr*
+  prima vieni|passa, videochiamata, visit* ... gratis|gratuit*|appuntamento, visitabile
+  te la fa|mostra, ma c e, te la faccio vedere <day>, torno il|<day>
+  scriv*|contatt*|chiam* per|se, scrivetemi, chiamatemi, contattatemi, fammi|fatemi sapere
+  facciamo <day>, spostiamo, quando torno|rientro`;
 
-/** The writer is in no hurry to be paid. */
-export const deferredPayment = `
-  no rush|hurry|pressure, whenever, take your time, pay me? later|tomorrow|next, each|every month
-  monthly, rent is paid|due by|on
+/** Money between people who already live or study together, or that is in no hurry. */
+export const routinePayment = `
+  your share|half|part, owe, pay me back, split, bill, # euro? each, pizza, groceries, dinner
+  birthday, bday, no rush|hurry|pressure, whenever, take your time, every month, monthly, pay rent
+  can wait, to the landlord|landlady|owner
 
-  senza fretta|impegno, nessuna fretta, non c e fretta, quando puoi|vuoi, ogni mese, del mese
-  mensilmente, affitto si paga`;
+  a testa, tua parte|quota, bollett*, la spesa, cena, compleanno, colletta, dividiamo, con calma
+  senza|nessuna fretta|impegno, quando puoi|vuoi, ogni|del mese, affitto si paga
+  al|alla proprietari*`;
 
-/** A paid visit that is an outing. */
-export const event = `
-  guided|walking tour|visit, museum*, ticket*, party, concert, trip to
-  doctor|medical visit|appointment
+/** Remarks on the writer's own life, which make no demand of the reader. */
+export const smallTalk = `
+  lol, lmao, haha*, crazy, insane, boring, expensive, cheap*, thanks !for, sorry, lost, forgot
+  ugh, btw, i|we had|got|used|went|saw|think|hate, got paid, sold my, yesterday
+  last week|year|night, anyone
 
-  visita guidata|medica, muse*, bigliett*, festa, concerto, gita, aperitivo`;
+  ahah*, boh, raga, grazie, assurd*, ieri, scors*, ho perso|visto|usato|provato|trovato, qualcuno
+  sai se|dove|come, credo, pensav*, costa, dov e`;
 
-/** Any context in which talk of paying is expected. */
-export const ordinaryPayment = `
-  <payerVoice>, <seekerVoice>, <inPerson>, <viewingFirst>, <sharedExpense>, <deferredPayment>
-  <event>`;
+/** Leaves the choice to the reader, or agrees to the reader's proposal. */
+export const flexibility = `
+  as you prefer|like, if you prefer, maybe, either, whichever, or we, as we said, ok #|then|deal
+  come|there at #, or cash, cash or
 
-/** Money that an institution pays to students. */
-export const studentFunding = `
-  scholarship*, grant, tuition, isee, laziodisco, part time, per hour
+  come preferisci|vuoi, se preferisci, magari, forse, oppure, perfetto, ti aspetto, alle #, dai #
+  ne parliamo`;
 
-  borsa|borse di studio, borsa erasmus, bando, bonus, tass* universitari*|regionale
-  prima|seconda|terza rata, infostud, gomp, pagopa`;
+export const landmark = `
+  near !you, next to, opposite, in front of the, station, corner, square
 
-/** The wording of a listing or an item, where deposits, deadlines and departures are ordinary. */
-export const advertisement = `
-  single|double|shared|twin|large|bright|spacious room, furnished, renovated, balcony, bathroom
-  kitchen, bills, sqm, metro, campus, no pets|smokers|smoking|parties, available now|from
-  <keys>|free from #, close to, minutes from|walk, studio flat, sublet, am moving|leaving|selling
-  like new, good|great|perfect condition, never|barely used, for sale, cash only
+  accanto, davanti al*, di fronte, vicino a|al|alla !un|uno|te, stazione, angolo, piazza`;
 
-  affittasi, affitto la|una? singola|stanza|camera|posto, cedo, vendo, vendesi, singola, doppia
-  posto letto, monolocale, bilocale, arredat*, ristrutturat*, luminos*, balcone, bagno, cucina, mq
-  spese incluse|escluse, utenze, condominio, no animali|fumatori
-  libera|libero|disponibile da|dal|subito, come nuov*, ottime|buone condizioni, mai usat*
-  trattabil*, vicino a|al|alla|all !un|uno`;
+export const studentLife = `
+  erasmus, exchange, internship, semester, takeover, flatmate*, roommate*, housemate*, thesis
+  exam*, lecture*, seminar*, textbook*, notes, library, graduat*, museum*, party, guided
 
-/** Any sign of an honest offer. It cancels the rules that rest on weak evidence. */
-export const ordinaryOffer = `
-  <ordinaryPayment>, <viewingOffer>, <contactInvitation>, <outgoingTenant>, <advertisement>`;
+  tirocinio, semestre, laure*, subentr*, coinquilin*, tesi, esam*, lezion*, appunti, libro, prof
+  biblioteca, muse*, festa, gita, guidata`;
+
+/** An office that has a reason to ask for documents, codes or fees. */
+export const institution = `
+  uni, universit*, scholarship*, tuition, enrol*, embassy
+  for|on|register|drafting the contract|lease, bring your
+
+  questura, agenzia delle entrate, segreteria, ambasciata, comune, borsa, bando, isee, laziodisco
+  disco, spid, infostud, gomp, pagopa, tasse, per il contratto, registrazione, porta il|la|un`;
+
+// Deposits, deadlines and departures are ordinary in the descriptions that the rest identify.
+
+export const roomDescription = `
+  single|double|shared|large|bright room, furnished, renovated, balcony, bathroom*, kitchen, sqm
+  wardrobe, washing machine, heating, lift, floor, metro, campus, minutes from|walk|to|by
+
+  affittasi, singola, doppia, bilocale, arredat*, ristrutturat*, luminos*, balcon*, bagno, bagni
+  cucina, mq, armadio, lavatrice, riscaldamento, ascensore, piano, a piedi`;
+
+export const tenancyTerms = `
+  bills, utilities, no pets|smok*|parties, non smok*, available|free now|from, sublet, notice
+  a|per|each month, minimum, student contract|lease, students|girls|women only, guarantor
+
+  cedo, spese incluse|escluse, piu spese, utenze, condomini*, no|non animali|fumat*, preavviso
+  liber*|disponibile da|dal|subito, al mese, mensile, mensili, transitorio, minimo, referenz*
+  solo a? student*|ragazz*, si richied*|accett*, garanzi* dei`;
+
+export const itemDescription = `
+  selling, for sale, am moving|leaving, like new, condition, barely used, works, original box
+  can ship|post, shipping possible|available|extra, pickup|collect in|from|at|near
+
+  vendo, vendesi, come nuov*, condizioni, usat*, funzionant*, trattabil*, scatola
+  ritiro a|in|zona, posso spedire, possibil* di? spedizione, spedizione possibile|a`;

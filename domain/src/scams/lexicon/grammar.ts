@@ -6,45 +6,17 @@ export const negation = `
 
 /** A phrase whose negation does not extend to the words after it. */
 export const closedNegation = `
-  <noViewing>, <paymentFailure>, <secrecy>, <viewingFee>, <fraudPretext>, not for you
-  no ... without, not resident|based|living|live|currently in, no sense, not miss|lose
-  no problem*|worries|risk|stress|agency|agencies|time, not worry, not a problem
-  if you|it? do|does|are? not, not like|satisfied|happy, not in italy|rome|cassino|town
-  not have|use|trust a|any? bank*|iban|paypal|cash
+  <noViewing>, <paymentFailure>, <secrecy>, <viewingFee>, <fraudPretext>, if you|it? do|does? not
+  no problem*|worries|risk|agenc*|time, never in, not worry|miss|lose, not based|living|live? in
+  not have|use|trust a|any? bank*|iban|paypal|cash, no|niente|non ... without|senza
 
-  nessun problema|rischio, non ti|si? preoccup*, non c e problema, se|finche|per non
+  nessun problema|rischio, non ti|si? preoccup*, se ... non, finche|per non
   no|niente perditempo|agenzi*, non sono|vivo|abito|sto piu? in|a
-  non ho|uso un|il|l? conto|iban|paypal|contanti, non appena, non mi trovo
-  non do|rispondo|fisso ... senza, niente ... senza, senza ... <identityDocument>`;
-
-/** Turns a question into a request. */
-export const politeRequest = `
-  can|could|will|would you, you can, please, kindly, mind, send|tell|give|read me
-  what is the ... code, what is it, what ... code|number|digits ... you got|get|receiv*|see
-  what does it say
-
-  puoi, puo, potresti, potrebbe, riesci, riesce, per favore|cortesia|piacere, ti|le va|dispiace
-  me lo|la|li|le
-  mi gira|dice|legge|comunica|inoltr*|passa|detta|mandi|giri|dai|dici|leggi|invii|fai|passi|scrivi|detti|manda|invia|fa|ricarichi|paghi|versi
-  che|quale|qual ... codice|numero ... arrivato|ricevuto|scritto, qual e !il|la|l, cosa dice|c`;
-
-/** Asks the reader to transmit something. */
-export const sendRequest = `
-  send, resend, sending me, forward*, share, upload, attach, provide, submit
-  give|text|email|mail|whatsapp|pass me|us, i|we will|just|first? need|require|want, requires
-  needs your
-
-  manda, mandi, mandate, mandam*, mandarm*, mandatem*, mandare, mandarl*, mandal*, invia, invii
-  inviate, inviami, inviame*, inviarm*, inviatem*, inviare, inviarl*, invial*, giri, giram*
-  girarm*, inoltr*, passami*, passame*, passarm*, mi passi|dai|dia|serve|servono|occorre|occorrono
-  dammi, dammel*, darmi, darmel*, allega, alleghi, allegare, forni*, ho bisogno, servono
-  voglio|chiedo|richiedo ... foto|copia|scansione, senza ... <identityDocument> ... non`;
+  non ho|uso un|il|l? conto|iban|paypal, non appena`;
 
 /** A negation that applies to every item of the list after it. */
 export const listNegation = `
-  not accept|take, never pay|send|give|share|use, avoid
-
-  non accett*, evita, evitate, mai pagare|dare|mandare
+  not accept|take, never pay|send|give|share|use, avoid, non accett*, evita*, mai pagare|dare
   no|niente <remittanceService>|<giftCard>|<cryptocurrency>|<prepaidCard>|<topUp>`;
 
 /** Ends the scope of a negation. */
@@ -53,20 +25,42 @@ export const conjunction = `
 
   ma, pero, quindi, percio, poi, perche, solo, basta, finche, intanto, comunque`;
 
-export const auxiliary = `
-  can, could, will, would, shall, should, must, am, are, have, had, need, want, like, prefer
-  going, gonna, ready, happy, willing, able, to, already, just, also, only, barely, still, rather, usually, always`;
+/** Turns a question into a request. */
+export const politeRequest = `
+  can|could|will|would you, you can, please, kindly, mind, send|tell|give|read me
+  what ... code|digits|figures, what is|does it
 
-/** An imperative that leads the reader through an unfamiliar payment method. */
-export const instruction = `
-  you must|should|can|have|need, go to, put, scan, download, open, convert, get some
-  i will? help|show|explain|teach you, take|bring the cash|money
+  puoi, potresti, potrebbe, riesci, riesce, per favore|cortesia|piacere, me lo|la|li|le
+  mi puo|gir*|dic*|legg*|comunic*|inoltr*|pass*|dett*|mand*|invi*|dai|fai|fa|scrivi|ricarichi|paghi`;
 
-  devi, deve, vai, vada, fai, faccia, metti, scarica, scarichi, apri, apra, compra, compri
-  converti, ti|le spiego`;
+/** Asks the reader to transmit something. */
+export const sendRequest = `
+  send, resend, forward*, share, upload, attach, provide, submit, paste, pasting, reply with
+  screenshot, give|text|email|whatsapp|pass|tell|read it|them? me|us|back|out
+  type|drop|write|copy it|them, i|we will|just|first? need|require !to|something, what is|does it
+  what ... code|digits|figures
 
-/** Makes one thing depend on another. */
-export const condition = `
-  only if|after|when|once|with|to, once, as soon as, unless, otherwise, provided
+  manda, mandi, mandate*, mandam*, mandar*, mandal*, rimand*, invia, invii, inviate*, inviami
+  inviame*, inviar*, giri, gira, giram*, girarm*, inoltr*, passam*, passarm*, damm*, darm*, dimm*
+  dirm*, leggim*, leggerm*, dettam*, comunic*, incoll*, alleg*, forni*, condivid*, screen
+  mi passi|dai|dia|serv*|occorr*|dic*|legg*|dett*|scriv*, me lo|li|le|la, scrivim* il|i|le|qui
+  qual e !il|la|l, scrivimel*, scrivil*, rispond* con, ho bisogno`;
 
-  solo se|dopo|con|quando|a|chi, soltanto, appena, altrimenti, senno, purche, a patto`;
+export const secondPerson = `
+  you, your, yours, please, tu, ti, te, tuo, tua, lei, sua, gliel*`;
+
+export const obligation = `
+  must, required, requires, mandatory, you just|only|will? have|need to, kindly, my rule|policy
+  i|we need|ask|want|take|charge ... <money>
+
+  devi, deve, dovra*, bisogna, serve, servono, occorr*, necessari*, obbligatori*, chiedo, richied*
+  basta, bastano, va|vanno versat*|pagat*|inviat*|spedit*|fatt*`;
+
+export const exclusivity = `
+  only, exclusively, accept*, i|we take, solo, soltanto, esclusivamente, accett*`;
+
+/** Orders two events, as every script does with the payment and its reward. */
+export const sequence = `
+  once, after, afterwards, then, first, before, as soon as, upon, and i|we will, and it is
+
+  appena, dopo, poi, prima, intanto, una volta, e ti|te|gliel*`;

@@ -6,41 +6,13 @@
  *   pay|send   either word             spedi*    any word with this prefix
  *   the|a?     an optional word        <money>   any phrase of another concept
  *   !if|when   not followed by these   ...       up to four words, none a negation
- *   #          a number                #0, #00   a multiple of 10, of 100
+ *   #          a number                #0        a multiple of 10
  */
-import * as lexicon from './concepts';
-
-export type Concept = keyof typeof lexicon;
-
-export interface Slot {
-  kind: 'required' | 'optional' | 'forbidden' | 'gap';
-  terms: string[];
-  concepts: Concept[];
-}
-
-export type Phrase = [Slot, ...Slot[]];
-
-const phrasesByConcept: Partial<Record<Concept, Phrase[]>> = {};
-
-function getSlotKind(source: string): Slot['kind'] {
-  if (source === '...') return 'gap';
-  if (source.startsWith('!')) return 'forbidden';
-  return source.endsWith('?') ? 'optional' : 'required';
-}
-
-function parseSlot(source: string): Slot {
-  const slot: Slot = { kind: getSlotKind(source), terms: [], concepts: [] };
-  for (const alternative of source.replace(/[!?]/, '').split('|')) {
-    if (alternative.startsWith('<')) slot.concepts.push(alternative.slice(1, -1) as Concept);
-    else slot.terms.push(alternative);
-  }
-  return slot;
-}
-
-/** Parses `concept` on first use, because the app loads this module at start-up. */
-export function getPhrases(concept: Concept): Phrase[] {
-  return (phrasesByConcept[concept] ??= lexicon[concept]
-    .trim()
-    .split(/[,\n]\s*/)
-    .map((phrase) => phrase.split(' ').map(parseSlot) as Phrase));
-}
+export * from './accounts';
+export * from './benignContexts';
+export * from './grammar';
+export * from './payment';
+export * from './paymentMethods';
+export * from './pressure';
+export * from './rentals';
+export * from './warnings';

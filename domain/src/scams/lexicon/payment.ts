@@ -1,76 +1,92 @@
-/** Makes something conditional on having been paid. */
-export const paymentFirst = `
-  once|after|when|upon|until|unless|minute|moment ... <money> ... arriv*|clear*|reach*|receiv*|land*|confirm*|made|done|sent|paid|complete*|hits|through
-  once|when ... <money> is in, the day ... <money> arrives|lands|clears
-  as soon as ... bank receipt, as soon as ... <money>|<payVerb>|receipt
-  once|after|upon the|your|a? small|full? <money>
-  on|upon|after receipt|receiving|payment|confirmation
-  once|after|when|until|moment i|we ... get|got|receiv*|see|have ... <money>|receipt
-  once|after|until|unless you have? <payVerb>|send|sent
-  <payVerb>|<money> me|it|comes? first and|then|please|i|we|before
-  pay|payment|deposit|money me? first, first you? must|need|have? to? pay|send|transfer|wire
+export const amount = `
+  # euro, euro #, hundred, cento, duecento, trecento, mille
+  #0 !#|min*|hour*|day*|people|m|cm|km|kg|gb|sqm|am|pm|th|ore|giorni|anni|persone|metri|mq`;
 
-  appena|quando|finche ... arriv*|ricev*|vedo|risult*|accredit*|fatto|fai|effettu*|mandi|invii ... <money>|ricevuta|contabile|ricarica
-  dopo|previo|previa|dietro il|la|l|un|una? tuo|suo|piccol*|primo? <money>
-  dopo|appena che|aver? hai|ha|avra*? pagato|versato|paghi|versi|paga|versa
-  dopo|volta aver? ricevut*|effettuat*|fatt*|versat* ... <money>
-  a <money> avvenut*|ricevut*|fatt*|effettuat*|versat*|arrivat*, a|alla ricezione
-  ricevut* il|la|l|i <money>, prima mi|si|devi|deve? paghi|paga|pagare|versi|versa|versare
-  prima mi? fai|mandi? il|la|i|l <money>, appena ... ricevuta, quando ho il|i|la|l <money>
-  solo se ... arriva|ricevo|vedo ... <money>`;
+/** Money that is due ahead of the goods or the tenancy. */
+export const advance = `
+  deposit*, advance, down payment, fee, fees, charges, bond, first|#|one|two|three month* !ago
+
+  caparr*, cauzion*, acconto, anticipo, mensilita, primo mese|affitto|canone, contributo`;
+
+/** Money that changes hands, which a bare price is not. */
+export const funds = `
+  <advance>, money, payment*, funds, amount, sum, rent, transfer, half, iban, _iban
+
+  soldi, denaro, pagament*, bonifico, versamento, importo, somma, quota, fondi, accredito, saldo`;
+
+export const money = `<funds>, <amount>`;
+
+export const paying = `
+  pay, pays, paying, paid, payable, payment*, prepay, transfer*, wire*, remit, settle*
+
+  paga*, paghi, versa*, versi, bonific*, trasferisc*, salda*, saldi, anticip*`;
 
 /** Asks the reader for money. A bare term such as "deposit two months" does not. */
 export const paymentRequest = `
-  <paymentFirst>, _iban, pay !bills|electricity|gas|shipping|utilities, prepay, wire, remit
-  <sendRequest>|transfer ... <money>, <money> to|into my|this|the ... account|iban, half now
-  send|transfer me|us? #, <money> goes to my
-  make|do|leave|complete|put ... payment|transfer|deposit
-  # euro? today|now|tonight|oggi|subito|adesso and|e, who|whoever ... pays|sends|transfers
+  pay !you|rent|bills|electricity|separately|cash, prepay, wire, remit, _iban, <money> goes to my
+  you only|just? cover, <sendRequest>|transfer|spedisci ... <money>, send|transfer me|us? #
+  make|do|leave|complete|put|effect ... payment|transfer|deposit
+  who|whoever ... pays|sends|transfers, <money> to|into my|this ... account|iban
+  <money> today|now|tonight|oggi|subito|adesso
 
-  paga, paghi, pagami, pagarmi, pagare, versa, versi, versami, versare, versarmi, anticipa
-  anticipi, anticipar*, anticipami, bonifica*, trasferisci, trasferisca
-  manda|mandami|mandi|invia|inviami|invii #
-  fai|fammi|faccia|fare|farmi|fa|effettu*|lascia* ... bonifico|versamento|pagamento|vaglia|<advance>
-  devi|deve|dovresti|dovrebbe ... <money>, lasciare|dare|darmi|dammi ... <money>
-  <money> sul mio? conto|iban, provveda, saldare, salda, meta subito|ora|adesso`;
+  paga, paghi, pagami, pagarmi, pagare, versa, versi, versami, versar*, anticipa, anticipi
+  anticipar*, anticipami, bonifica*, mi accredit*, trasferisc*, salda, saldare
+  <money> sul mio? conto|iban, fai|fammi|faccia|fare|farmi|fa|effettu*|lascia* ... <money>
+  devi|deve ... <money>`;
 
+/** The money comes before whatever it pays for. */
 export const prepayment = `
-  in advance, advance payment, upfront, up front, beforehand, before i|we ship|send|post
-  before shipping, half now, before you arrive|land|come|fly, <paymentFirst>
-  and|then <shipmentPromise>
+  in advance, advance payment, upfront, up front, beforehand, before i|we? ship*|send|post
+  before you arrive|land|come, half now, <paying>|<money> me|it|comes? first !month*|to|come
+  first you? <paying>|money
+  once|after|upon|until|unless|soon|follows ... <paying>|<funds>|receipt|sent
+  <money> arrives|clear*|reaches|lands|shows, <money> is confirmed|received
+  when i see|get|have the <money>, and|then i will? ship|post|dispatch
 
-  anticipat*, in anticipo, prima di spedir*, prima della spedizione
-  prima la|il|i <money>|ricarica !poi
-  e|poi <day>? ti|te|le? lo|la? <shipmentPromise>, meta subito|ora|adesso
-  prima del tuo|suo? arrivo, prima di arrivare`;
+  anticipat*, in anticipo, prima di|della spedi*, meta subito|ora|adesso, alla|a ricezione
+  appena|dopo|previ*|dietro|volta|finche ... <paying>|<money>|ricevuta|ricarica
+  ricevut*|effettuat* il|la|l|i <money>, quando ho|vedo|ricevo ... <money>
+  a <money> avvenut*|ricevut*|fatt*|effettuat*, prima mi|il|la|i|devi? <paying>|<money>
+  e|poi ... spedisco`;
 
-/** Names a method as the way to pay. */
-export const acceptance = `
-  only !#|euro, accept*, i|we take|prefer, use, through
-  by|via <remittanceService>|<cryptocurrency>|<giftCard>, wants|want it in|by|via
-  safe|safer|safest|faster|fastest|quicker|easier|easiest|instant, is|are fine|ok, works for me
-  discount, off, payment* is? in|by|with
+export const proceeds = `
+  <amount>, money, payment, funds, paid, refund, soldi, denaro, pagamento, importo, somma
+  rimborso`;
 
-  solo !#|euro, soltanto, esclusivamente, accett*, preferisco, usa, usi, usiamo, usare, tramite
-  va|vanno bene|benissimo, pagamento in|con|via, prendo in
-  piu sicur*|veloc*|comod*|facile|semplice, sconto, lo|la|li vuole|voglio in|con`;
+/** The reader is to receive money. */
+export const payout = `
+  receiv*|reciev*|get|collect*|claim*|accept|releas*|unlock* the|your|my|this? <proceeds>
+  to receive|claim|redeem, to be paid, receiving it, payout, cash out|it, credit you|it|your
+  credited, <money> ... your card|account, <money> is|are ready|waiting
 
-/** States that money is due, as an honest listing also does. */
-export const paymentTerm = `
-  need|want|ask|take|charge|require ... <advance>|<amount>
-  <advance>|<amount>|payment ... required|needed|due|mandatory
-  must|to|should be paid|sent|transferred|wired, <advance> must|has, there is a ... fee|charge
-  refundable ... fee|charge|<amount>, <amount> ... refundable, <advance> ... before|prior
-  <advance> ... to book|schedule|arrange|confirm
+  ricev*|ritir*|sblocc*|accett*|otten*|avere il|i|la|l tuo|tuoi|mio? <proceeds>, per ricever*
+  incass*, riscuot*, riscoss*, riscatt*, accredito, accreditar*, <money> ti|le arriv*
+  ti|le arriv* ... <money>, sul|sulla tuo|tua|suo|sua conto|carta, ti|le carico|ricarico`;
 
-  serve|servono|occorre|occorrono|chiedo|chiediamo|richiedo|richiediamo|vogliono|voglio|richiest*|necessari*|basta|bastano ... <money>
-  va|vanno versat*|pagat*|inviat*|spedit*, <advance> ... prima di|della
-  <advance> ... per fissare|prenotare|confermare, <amount> ... rimborsabil*`;
+export const paymentClaim = `
+  i|we have? already|just? paid|prepaid|ordered|purchased, i have? made|sent the payment
+  payment|order|item ... sent|made|done|placed|complete*|confirmed|paid|sold, my payment, buyer
 
-/** Promises something in return for money: "200 today and I hold it". */
-export const paidPromise = `
-  <money>|pay ... and|then i|we|my|it, <money> ... and the room|flat|keys|place|door|code
-  if you ... pay|send|transfer|wire
+  ho gia|appena? pagato|acquistato|ordinato, ho ... pagamento|ordine|acquisto, acquirente
+  pagamento|ordine|articolo|oggetto ... effettuato|inviato|completato|confermato|pagato|venduto`;
 
-  <money> ... e|poi|cosi ti|te|gliel*|io, <money> ... e|poi le invio|mando|spedisco|do|faccio
-  se ... fai|fa|mandi|manda|versi|versa|paghi|invia ... <money>`;
+/** A payment to the reader is said to be blocked, or to depend on a fee. */
+export const paymentHold = `
+  on hold, pending, frozen, releas*, unlock*, unblock*, upgrad*, business account|user, insurance
+  customs, activation, envelope, <money> ... appear*|show*, tracking
+
+  sospes*, congelat*, sblocc*, svincol*, commission*, <money> ... bloccat*|attesa
+  conto|account business, assicurazion*, assicurativ*, dogan*, sdogan*, attivazione, busta !paga`;
+
+/** Asks for the return of money that was supposedly sent in error. */
+export const overpayment = `
+  overpaid, sent|paid|transferred ... extra|instead|mistake, sent|paid ... too much
+  accidentally sent|paid|transferred, refund|return|send ... difference|extra|excess
+
+  mandato|inviato|pagato|versato ... piu|invece|anziche, per sbaglio|errore ... <amount>
+  restitu*|rimbors*|rimand* ... differenza|eccedenza`;
+
+export const paymentFailure = `
+  did|has not show*|arrive*|go|come, failed, bounced, do|send it again, do another, repeat
+
+  non mi? e? arrivat*|risulta|andat*, rifa*, ripet*, stornat*, fallit*, un altra ricarica`;

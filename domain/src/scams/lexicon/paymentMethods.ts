@@ -1,105 +1,75 @@
 export const remittanceService = `
-  western|westren|wester|westen|westem|west un*|onion, westernunion, wu, moneygram, money gram
-  ria, mtcn, worldremit, world remit, remitly, xoom, paysend, sendwave, azimo, sigue, taptap
-  via|by|with|con|tramite small world, money transfer|order
-  cash pickup|transfer service|agent|office|point, for cash pickup, control number
+  west* un*|onion, westernunion, punto|con|tramite|via western, wu, moneygram
+  money gram|transfer|order, ria, mtcn, worldremit, world remit, remitly, xoom, paysend, sendwave
+  taptap, small world, cash pickup, control number
 
-  trasferimento di? denaro, ritiro in contanti, numero di controllo`;
+  trasferimento di? denaro, numero di controllo`;
 
 export const giftCard = `
-  gift card*|voucher*|code*|certificate*, giftcard*, paysafe*, neosurf, transcash, flexepin
-  prepaid voucher*|code*, scratch and|it|them|off
-  <amount> in|of|di amazon|apple|itunes|steam|google, google play, itunes
-  pcs card*|voucher*|coupon*, ricaric* pcs
-  amazon|apple|itunes|steam|play|playstation|psn|xbox|netflix|zalando|razer|sephora|ebay store|wallet|gold? card*|voucher*|code*|credit*|coupon*|pin*
+  gift card*|code*|certificate*, giftcard*, egift*, voucher*, paysafe*, neosurf, transcash
+  flexepin, pcs, google play, itunes
+  <giftCardBrand> store|wallet|gold? card*|code*|credit*|coupon*|pin*
 
-  carta|carte|buono|buoni|card|tessera|tessere|codici|scheda|schede regalo, buono|buoni acquisto
-  carta|carte|buono|buoni|card|tesser*|codic*|ricaric*|sched*|voucher di? amazon|apple|itunes|steam|google|playstation|psn|zalando
-  gratta e manda*|invia*, grattal*`;
+  cart*|buon*|card|tesser* regalo|acquisto, buoni da, <amount> in|of|di <giftCardBrand>
+  cart*|buon*|card|tesser*|codic*|ricaric*|sched* di? <giftCardBrand>`;
+
+export const giftCardBrand = `
+  amazon, apple, steam, google, playstation, psn, xbox, netflix, zalando, razer, sephora, ebay`;
 
 export const voucherRedemption = `
-  scratch*, <sendRequest> ... code*|codic*|pin*|number*|numer*|photo*|foto|serial*
-  photo* ... back|code*, me the code*|pin*|number*, pick up ... <giftCard>, supermarket
+  scratch*, buy, purchase, grab, code*, pin*, numbers, serial*, the back, photo*, supermarket
 
-  buy|purchase|get|grab ... <giftCard>, gratta*, foto* ... retro|codic*
-  compra*|compri|acquist*|prendi*|prenda ... <giftCard>, scrivimi|dimmi i|il codic*|pin
-  supermercato, scontrino`;
+  gratt*, compra*, compri, acquist*, prend*, codic*, numer*, retro, dietro, foto*, supermercato`;
 
 export const cryptocurrency = `
-  bitcoin*, bit coin, btc, usdt, usdc, tether, ethereum, eth, litecoin, ltc, monero, solana, xrp
-  dogecoin, stablecoin*, crypto, cryptos, cryptocurrenc*, binance, coinbase, metamask, trc|erc 20
-  wallet address
+  bitcoin*, bit coin, btc, usdt, usdc, tether, ethereum, eth, litecoin, monero, solana, xrp
+  dogecoin, stablecoin*, crypto, cryptos, cryptocurr*, binance, coinbase, kraken, metamask
+  trc|erc 20, wallet address, this|questo|mio|sul|al wallet
 
-  cripto, criptovalut*, cryptovalut*, criptomonet*, indirizzo del? wallet`;
-
-export const wallet = `
-  wallet, portafoglio, this address, questo indirizzo`;
-
-/** A payment method as a subject of study, a landmark or the item on sale. */
-export const nonPaymentUse = `
-  textbook*, book|books on|about, thesis, exam, lecture*, seminar, a|the|my course
-  selling a|an|my? ... <giftCard>, like new, cash only, edition, got paid in, no thanks, no way
-  too expensive, sold my|some
-  i bought|got|won|have|received|had a|an|some? ... <giftCard>|<cryptocurrency>, won a, gave me
-  telling me, crash*, talk* about, club, meetup, invest*, trading, mining
-  lost ... <cryptocurrency>, fees are, next|close to the? <remittanceService>
-  near|opposite|above|outside|behind|beside the? <remittanceService>
-  front of the? <remittanceService>
-
-  libro|libri|manuale su*|di, tesi, esame, lezion*, seminario, appunti, vendo ... <giftCard>
-  accanto|vicino|davanti|fronte|sopra|dietro|fianco ... <remittanceService>
-  perso ... <cryptocurrency>, commissioni alte|assurde, mi hanno|ha regalato|dato
-  ho vinto|ricevuto|un|una ... <giftCard>, crollat*, parla* di, corso, ho venduto, no grazie
-  anche no, come nuovo, solo contanti, edizione`;
+  cripto, criptovalut*, cryptovalut*, monet*|valut* digital*|virtual*`;
 
 export const prepaidCard = `
-  postepay, poste|post|posta pay, postpay, postapay, postepei, mooney, prepaid card, prepagata
+  postepay, poste|post|posta pay, postpay, postapay, postepei, mooney, prepaid ... card
 
-  ricaricabile`;
+  prepagata, ricaricabile, evolution`;
 
 export const topUp = `
-  put|add <amount>|#|it on|onto|to my|this, top it? up, topup, topping up, recharge, reload
-  load ... <money>|#|card|<prepaidCard>, ricaric*
+  top|tops|topping it? up, topup, recharg*, reload*, load ... <money>|card
+  put|add <amount>|it on|onto my|this
 
-  carica|carichi|caricami|caricare ... <money>|#|carta|<prepaidCard>
-  metti|mettimi|metta <amount>|# su*`;
+  ricaric*, carica*|carichi ... <money>|carta, metti*|metta <amount> su*`;
 
 export const topUpOutlet = `
-  tabacc*, tobacc*, sisal, lottomatica, ricevitoria, post office, ufficio postale, in posta
+  tobacc*, post office, my|this card, card number
 
-  alle poste, my|this card, card number, mia|questa|sulla|la carta, numero di|della? carta`;
+  tabacc*, sisal, lottomatica, ricevitoria, edicola, in posta, alle poste, mia|questa|sulla carta`;
 
 export const otherTopUp = `
-  <topUp> my|the|your|a|al|il|del|la|della|alla? tessera? phone|sim|metro|bus|canteen|laundry|telefon*|cellulare|mensa|atac|metrebus|iliad|vodafone|abbonamento
-  battery, charger, cable, usb, phone|sim|metro|bus|canteen|laundry card? <topUp>
-  i need|have|forgot to <topUp>, devo|vado a? ricaricare
+  my phone, phone credit, sim, metro, bus, canteen, laundry, battery, charger, cable, usb
 
-  ricarica rapida|veloce|wireless, batteria, cavo, caricatore, powerbank`;
+  ricaric* ... telefon*|cellulare, mensa, atac, abbonamento, batteria, cavo, caricatore, lavatrice`;
 
-/** Claims that a payment failed and must be repeated. */
-export const paymentFailure = `
-  did|has|was not show*|arrive*|go|gone|come|received|work, never arrived|came, failed
-  do|send it again, another one
+/** A bare "atm" also means "at the moment", so it needs a neighbouring word. */
+export const atm = `
+  a|an|the|any|to|via|by|at|nearest|closest|bank|poste|office atm, atm machine|transfer|payment
+  cash|bank|teller|office|poste machine|point|dispenser, cashpoint
 
-  non mi? e? arrivat*|risulta|andat*|passat*, non la? vedo, rifa*, ripet*, fanne
-  un altra ricarica`;
+  postamat, bancomat, sportello, cassa automatica, un|l|all|dall|tramite atm, macchin* della banca`;
 
-export const secrecy = `
-  not tell|mention|say|write, say|tell|write ... family|relative|friend|gift
+export const cashWithdrawal = `
+  there is, need|take|get out|some? cash, cash only, in cash, out of order|service, i ... withdraw
 
-  non dire|dica|scrivere|scriva, di|dica|scrivi|scriva che ... parente|familiare|amico|regalo`;
+  c e un|uno, prelev*, contanti, fuori servizio, pos, passo|vado|corro ... <atm>`;
 
-export const topUpRequest = `
-  <topUp> my|this card, tabacc*|tobacc* ... ... card number, half now|first ... <prepaidCard>
-  <prepaidCard> only, only by|via|take|accept? <prepaidCard> !or|and
+/** Leads the reader through an unfamiliar procedure. */
+export const guidance = `
+  talk|walk you through, guide, tell|say you? what|which|how, instruction*, dictate, explain
+  steps, call|ring|phone me, on the phone|line, i will? help|teach you
 
-  ricaricami, mi ricarichi, fammi|farmi|fai|faccia una|la ricarica
-  tabacc*|sisal ... numero di|della? carta
-  solo|soltanto|esclusivamente con|su|tramite|ricarica? <prepaidCard> !o|e|oppure
-  pagamento|pagare|accetto solo? con|tramite? ricarica
-  meta subito|ora|adesso|prima ... <prepaidCard>`;
+  guid*, detto io, ti|le detto|dico|spiego|seguo, passo passo, istruzion*, procedura, chiamami
+  mi chiam*|telefon*, al tel*, in linea`;
 
-export const irreversibleMethod = `
-  friends and? family, f f, instant transfer|payment, zelle, cashapp
+export const errand = `
+  go|walk|head to, find a|an, use, via, through, download
 
-  paypal amici, amici e? parenti|familiari, bonifico istantaneo, vaglia`;
+  vai, vada, andare, rechi, recar*, raggiung*, passa in|dal, usa, usi, usiamo, tramite, scaric*`;

@@ -1,47 +1,29 @@
 export const scamWarning = `
-  is a? fraud, fraudster*, scam, scams, scammer*, scammed, phishing, trick, con artist*, stay away
-  ignore him|her|them|it, lost ... to a
-  fake <bookingPlatform>? link|listing|ad|landlord|profile|site|account, vanished, disappeared
-  that is how they, steal, beware, be careful, careful with|guys, watch out, heads up, psa
-  red flag*, fishy, sketchy, dodgy, shady, sus, sounds|seems|looks|is suspicious|fake
-  is this|that|it legit|normal|safe, report*|block* him|her|them|user|profile, report it
-  fall|fell for, walk|run away, got scammed
+  scam*, fraud*, phishing, trick, fake, stay|walk|run away, vanished, disappeared, steal*, beware
+  careful, watch out, heads up, psa, red flag*, fishy, sketchy, dodgy, shady, sus, suspicious
+  is this|that|it legit|normal, report*|block*|ignore him|her|them, i just? reported
+  fall|fell for
 
-  una frode, e una sola, occhio, attenzione a|ai|al|alle|ragazzi|raga, state|stai attent*, attenti
-  diffid*, puzza, cascat*, cascarci, non fidar*|fidatevi, non ti|vi fid*, segnalal*, segnalate*
-  bloccalo !con|subito|ora, bloccatel*, ho segnalat*, l ho bloccat*, scappa, lascia perdere
-  secondo te|voi, mi devo|posso fidare, sparit*, annuncio|profilo|link|sito falso|finto|fake
-  finto proprietario|acquirente, ti rubano|svuotano, alla larga, polizia postale, denunci*
-  e|sembra sospetto, truff*, trucco, raggiro, fregatura`;
+  truff*, frode, trucco, raggiro, fregat*, occhio, attenzione a*, attent*, diffid*, puzza, casca*
+  non ti|vi? fid*, segnalal*, segnalate*, ho segnalat*|bloccato, scappa, lascia perdere
+  secondo te|voi, spari*, fals*, fint*, rubano, svuotano, alla larga, polizia, denunci*
+  e|sembra sospett*`;
 
 /** Retells what a third party demanded. */
 export const reportedRequest = `
-  he|she|guy|someone|somebody|anyone|anybody|seller|buyer|man|woman|lady is|was|just|keeps|who|then? <reportingVerb>
-  tried ... ... on me, if anyone|someone|somebody|anybody, whoever asks, people who ask
-  a landlord|user|profile ... ask*|want*|told|said
-  i got|received a ... message|email|dm|sms ... ask*|say*, happened to, they asked|wanted|told
-  if they|landlord|owner ask*|say*|want*, if a|the landlord|owner ask*|say*|want*
-  asked|told|wanted|asking|wants me to|for !collect
+  he|she|guy|someone|anyone|seller|man|woman|lady is|was|just|keeps|who? ask*|want*|said|told|claim*|push*|insist*
+  if anyone|someone|they, if a|the landlord|owner|seller, whoever|who asks
+  they always? asked|wanted|told|say, asked|told|wanted|asking|wants me to|for !collect
+  he|she|they|someone tried, happened to, i got ... message|email|dm|sms
 
-  mi ha|hanno chiesto|scritto|proposto|detto, mi chiede*|chiedono, voleva, volevano, un tizio|tipo
-  una tizia|tipa, dice|diceva di essere, se qualcuno|uno? ti|vi? chied*|dicono|dice|scrive|mandano
-  chi ti|vi? chiede, chiede|chiedeva ... e? poi sparisce, mi e arrivat* un|una messaggio|mail|link
-  e successo a, mi hanno|ha fregato, un altro utente|annuncio, chiedeva, chiedevano, pretendeva
-  mi ha mandato un link, ci ha|hanno provato`;
+  mi ha|hanno chiesto|scritto|proposto|detto, mi chiede*|chiedono, voleva*, chiedeva*, diceva*
+  pretendeva*, un|una tizi*|tipo|tipa, se qualcuno|uno? ti|vi? chied*|dic*|parlano|propon*
+  quel|questo|un profilo|utente ... chied*, chi ti|vi? chiede, mi e arrivat* un|una, e successo`;
 
 /** Mentions fraud to gain trust or to justify a demand. */
 export const fraudPretext = `
-  not a? scam*|fraud*|fake, no scam, avoid|prevent|against scam*|fraud*
-  many|lots|lot|full of? scam*|fake*, been|was|got scammed ... before|so|once|twice|already
-  protect*|safe ... from scam*|fraud*, because|due of|to the? scam*|fraud*, scammed me ... so
-  tired|afraid of scam*
+  not a? scam*|fraud*|fake, no scam, avoid|prevent|against|many|of|from|anti scam*|fraud*|fake*
+  been|was|got scammed ... before|so|once|twice|already
 
-  non e|sono|sei|sia un|una? truff*, nessuna truffa, evitare|contro le? truffe|frodi
-  tropp*|tant*|pieno di? truff*, gia stat* truffat*, gia truffat*, per via delle truffe
-  anti truffa, antitruffa, hanno truffato ... quindi, paura|stanc* di|delle truff*`;
-
-export const reportingVerb = `
-  ask*|want* !it|about|to, said, says, told, tells, claim*, messaged, wrote, push*, insist*
-  demand*
-
-  want* to send|mail|ship|post|pay|charge`;
+  non e|sono|sei|sia un|una? truff*|fake, nessuna truffa, gia stat*? truffat*
+  evitare|contro|tropp*|tant*|pieno|paura|via|anti le|di|delle? truff*|frodi|fake`;

@@ -3,7 +3,7 @@ import { allowBlankInput, createCentsInputSchema } from './schemas';
 import { encodeIssue } from './validationIssue';
 
 /** In euros, inclusive. Null leaves that end open. */
-type PriceRange = { minPrice: number | null; maxPrice: number | null };
+export type PriceRange = { minPrice: number | null; maxPrice: number | null };
 
 const priceBoundSchema = allowBlankInput(
   v.pipe(

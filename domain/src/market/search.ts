@@ -5,11 +5,13 @@ import {
   PRICE_RANGE_ENTRIES,
   requireOrderedPrices,
   toPriceRangeFormValues,
+  type PriceRange,
 } from '../common/priceRange';
 import { compactIsbns } from './isbn';
 import { ITEM_LIMITS, type ItemCategory, type ItemContent } from './item';
 
 export const ITEM_SORTS = ['newest', 'cheapest'] as const;
+export type ItemSort = (typeof ITEM_SORTS)[number];
 
 /** Each order includes `price`, the query's range field. Indexes derive from it. */
 export const ITEM_SORT_FIELDS = {
@@ -33,27 +35,25 @@ const CATEGORY_KEYWORDS: Record<ItemCategory, string> = {
   other: '',
 };
 
-/** Parses the filter sheet's fields, as typed, to `MarketFilters`. */
+/** Parses the filter sheet's fields, as typed, to `MarketFilters` and an order. */
 export const marketFiltersFormSchema = requireOrderedPrices(
   v.object({ ...PRICE_RANGE_ENTRIES, sort: v.picklist(ITEM_SORTS) }),
 );
 
 /** Prices are in euros. */
-export type MarketFilters = v.InferOutput<typeof marketFiltersFormSchema>;
+export type MarketFilters = PriceRange;
 
-export type MarketSearch = MarketFilters & {
+export type MarketFiltersWithSort = MarketFilters & { sort: ItemSort };
+
+export type MarketSearch = MarketFiltersWithSort & {
   city: City;
   text: string;
   category: ItemCategory | null;
 };
 
-export const EMPTY_MARKET_FILTERS: MarketFilters = {
-  minPrice: null,
-  maxPrice: null,
-  sort: 'newest',
-};
+export const EMPTY_MARKET_FILTERS: MarketFilters = { minPrice: null, maxPrice: null };
 
-export function toMarketFiltersFormValues(filters: MarketFilters) {
+export function toMarketFiltersFormValues(filters: MarketFiltersWithSort) {
   return { ...toPriceRangeFormValues(filters), sort: filters.sort };
 }
 

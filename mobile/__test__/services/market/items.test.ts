@@ -16,6 +16,7 @@ const DEFAULT_SEARCH = {
   city: 'rome',
   text: '',
   category: null,
+  sort: 'newest',
 };
 
 async function searchIds(criteria) {

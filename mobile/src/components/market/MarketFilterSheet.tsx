@@ -2,7 +2,7 @@ import {
   EMPTY_MARKET_FILTERS,
   marketFiltersFormSchema,
   toMarketFiltersFormValues,
-  type MarketFilters,
+  type MarketFiltersWithSort,
 } from '@cortile/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +16,8 @@ import { FormChipField } from '../ui/FormFields';
 const MAX_PRICE_PRESETS = [0, 10, 25, 50, 100];
 
 type Props = Readonly<{
-  filters: MarketFilters;
-  onApply: (filters: MarketFilters) => void;
+  filters: MarketFiltersWithSort;
+  onApply: (filters: MarketFiltersWithSort) => void;
   onClose: () => void;
 }>;
 
@@ -32,7 +32,7 @@ export function MarketFilterSheet({ filters, onApply, onClose }: Props) {
   return (
     <FilterSheet
       form={form}
-      emptyValues={toMarketFiltersFormValues(EMPTY_MARKET_FILTERS)}
+      emptyValues={toMarketFiltersFormValues({ ...EMPTY_MARKET_FILTERS, sort: 'newest' })}
       priceLabels={{ minPrice: t('market.minPrice'), maxPrice: t('market.maxPrice') }}
       applyLabel={t('market.showItems')}
       onApply={onApply}

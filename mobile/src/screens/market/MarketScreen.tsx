@@ -1,4 +1,4 @@
-import { countMarketFilters, type MarketFilters } from '@cortile/domain';
+import { countMarketFilters, type MarketFiltersWithSort } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function MarketScreen() {
   const isFiltered = filterCount > 0 || search.text !== '' || search.category !== null;
   const clearAction = { label: t('common.clearFilters'), onPress: clearMarketSearch };
 
-  function handleApply(filters: MarketFilters) {
+  function handleApply(filters: MarketFiltersWithSort) {
     setIsFilterSheetOpen(false);
     updateMarketSearch(filters);
   }

@@ -9,6 +9,7 @@ const EMPTY_CRITERIA = { ...EMPTY_MARKET_FILTERS, text: '', category: null };
 export const useMarketSearchStore = createAccountStore<MarketSearchState>(() => ({
   ...EMPTY_CRITERIA,
   city: null,
+  sort: 'newest',
 }));
 
 export function updateMarketSearch(changes: Partial<MarketSearch>): void {

@@ -1,4 +1,4 @@
-import type { Post } from '@cortile/domain';
+import { buildReportTarget, type Post } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,10 +6,10 @@ import { useStyles } from '../../styles/feed/PostCard.styles';
 import { navigateBack } from '../../utils/navigation';
 import { BoardLabel } from '../hub/BoardLabel';
 import { Gallery } from '../media/Gallery';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
-import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
 import { PostActions } from './PostActions';
 import { PostHeader } from './PostHeader';
@@ -58,7 +58,10 @@ export function PostCard({ post, detail }: Props) {
         <PostActions post={post} onCommentPress={detail?.onCommentPress ?? handleOpen} />
       ) : (
         <Column padding={12}>
-          <Notice icon="eye-off" title={t('feed.hidden')} />
+          <HiddenNotice
+            target={buildReportTarget('post', post.id, post.authorId)}
+            title={t('feed.hidden')}
+          />
         </Column>
       )}
     </Card>

@@ -2,6 +2,7 @@ import { toRecord, type User } from '@cortile/domain';
 import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
 import { defineAccountCallable } from '../common/defineCallable';
 import type { Services } from '../common/services';
+import { computeEmailHmac, writeEmailBan } from '../moderation/emailBans';
 import { deleteAuthUser } from './deletionJob';
 import { USER_DATA_SOURCES } from './userDataSources';
 
@@ -37,6 +38,9 @@ async function closeAccount(services: Services, transaction: Transaction, userId
   for (const reference of listedReferences) transaction.update(reference, { status: 'hidden' });
   for (const reference of emailReferences) transaction.delete(reference);
   transaction.delete(db.doc(`profiles/${userId}`));
+  if (user.status === 'suspended') {
+    writeEmailBan(services, transaction, computeEmailHmac(services, user.email));
+  }
   // Without this tombstone, an ID token that is still valid could repeat Profile setup.
   transaction.set(userReference, { status: 'deleted' });
   transaction.create(db.doc(`accountDeletions/${userId}`), {

@@ -2,6 +2,7 @@ import { DAY_MS, DELETION_REPEAT_DAYS, MEDIA_SCOPES, toRecord } from '@cortile/d
 import { defineCreateTrigger } from '../common/defineTrigger';
 import { forEachPage } from '../common/paging';
 import type { Services } from '../common/services';
+import { removeModerationTraces } from '../moderation/removeModerationTraces';
 import { USER_DATA_SOURCES } from './userDataSources';
 
 /** `accountDeletions/{uid}`, server-only. */
@@ -18,13 +19,16 @@ export async function deleteAuthUser({ auth }: Services, userId: string): Promis
 /** Stores no progress: each query finds what is left, so any run resumes an interrupted one. */
 async function removeUserData(services: Services, userId: string): Promise<void> {
   for (const { buildQuery, removePage } of Object.values(USER_DATA_SOURCES)) {
+    if (!removePage) continue;
     await forEachPage(buildQuery(services.db, userId), (documents) =>
       removePage(services, documents, userId),
     );
   }
-  for (const scope of MEDIA_SCOPES)
-    await services.objectStore.removeByPrefix(`${scope}/${userId}/`);
+  await removeModerationTraces(services, userId);
   await deleteAuthUser(services, userId);
+  for (const scope of MEDIA_SCOPES) {
+    await services.objectStore.removeByPrefix(`${scope}/${userId}/`);
+  }
 }
 
 export const onAccountDeletionCreated = defineCreateTrigger<AccountDeletion>(

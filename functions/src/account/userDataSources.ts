@@ -12,12 +12,10 @@ export type UserDataSource = {
   buildQuery: (db: Firestore, userId: string) => Query;
   /** Null leaves the source out of the export. */
   exportFields: ((fields: Fields, services: Services) => Fields | Promise<Fields>) | null;
-  /** Must be safe to repeat, and change a document only after whatever depends on it. */
-  removePage: (
-    services: Services,
-    documents: QueryDocumentSnapshot[],
-    userId: string,
-  ) => Promise<unknown>;
+  /** Must be safe to repeat. Null leaves the source to `removeModerationTraces`. */
+  removePage:
+    | ((services: Services, documents: QueryDocumentSnapshot[], userId: string) => Promise<unknown>)
+    | null;
 };
 
 const matchCollection = (name: string, field: string | FieldPath) => (db: Firestore, id: string) =>
@@ -79,7 +77,22 @@ export const USER_DATA_SOURCES = {
   notifications: defineSource(matchSubcollection('notifications')),
   mailReminders: defineSource(matchSubcollection('mailReminders')),
   favorites: defineSource(matchSubcollection('favorites')),
-  savedSearches: defineSource(matchSubcollection('savedSearches')),
+  savedSearches: defineSource(matchSubcollection('savedSearches'), {
+    exportFields: omitFields('criteriaKey', 'matchKeys', 'priceBounds'),
+  }),
+  reports: defineSource(matchCollection('reports', 'reporterId'), { removePage: null }),
+  moderationCases: defineSource(
+    // An owner does not learn of reports that hid nothing.
+    (db, id) =>
+      db
+        .collection('moderationCases')
+        .where('targetOwnerId', '==', id)
+        .where('wasHidden', '==', true),
+    {
+      exportFields: pickFields('targetType', 'targetId', 'reason', 'hiddenBy', 'appeals'),
+      removePage: null,
+    },
+  ),
   verificationCodes: defineSource(matchCollection('verificationCodes', 'userId'), {
     exportFields: omitFields('codeHash'),
   }),

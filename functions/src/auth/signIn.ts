@@ -2,6 +2,7 @@ import { toRecordOrNull } from '@cortile/domain';
 import { definePublicCallable } from '../common/defineCallable';
 import { consumeRateLimit } from '../common/rateLimit';
 import type { Services } from '../common/services';
+import { assertEmailNotBanned } from '../moderation/emailBans';
 import { getEmailIndexReference, type EmailIndexEntry } from './emailIndex';
 import { consumeCode, sendCode } from './verificationCodes';
 
@@ -10,6 +11,7 @@ function getOrCreateUserId(services: Services, email: string): Promise<string> {
   return services.db.runTransaction(async (transaction) => {
     const entry = toRecordOrNull<EmailIndexEntry>(await transaction.get(reference));
     if (entry) return entry.userId;
+    await assertEmailNotBanned(services, email);
     const userId = services.db.collection('users').doc().id;
     transaction.create(reference, { purpose: 'signIn', email, userId });
     return userId;

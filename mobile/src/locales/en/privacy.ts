@@ -52,16 +52,17 @@ export const privacy = {
       paragraphs: [
         'Most things stay until you delete them or your account. Others expire, and a daily cleanup erases them:',
         'Codes after {{codeMinutes}} minutes. Flashes after 24 hours. Offers that weren’t accepted after {{offerDays}} days. Uploads that you never posted after {{uploadDays}} days. Notifications after {{notificationDays}} days. Counters against abuse, filed under a fingerprint of your account, email or IP address, after a day at most.',
-        'A copy of reported content stays until 30 days after its case is closed, even if you delete the original.',
+        'A copy of reported content stays until 30 days after its case is closed, even if you delete the original. The record of the decision stays as long as the author’s account.',
+        'Erased data can remain in database backups for another 14 days.',
       ],
     },
     deletion: {
       title: 'When you delete your account',
       paragraphs: [
         'You are signed out and your profile disappears at once. Your content and files are usually erased within minutes, and always within 30 days. Only this stays:',
-        'Your text messages, shown as from “Deleted user”, until the other person deletes their account too. The study boards that you added, which name no author.',
-        'Your random account number, with no name or address: in those chats, and in a record that says only that the account was deleted.',
-        'If you were reported: the case, with its copy of the content and a fingerprint of your email address, for at most 30 days.',
+        'Your text messages, shown as from “Deleted user”, and what was written to you, until the other person deletes their account too. The study boards that you added, which name no author.',
+        'Your random account number, with no name or address: in those chats, in moderators’ cases about them, and in a record that says only that the account was deleted.',
+        'If a report about you is still open: the case, with its copy of the content and a fingerprint of your email address, for at most 30 days.',
         'If you were suspended: a fingerprint of your email address for 12 months, to refuse a new account. The address can’t be read from it.',
       ],
     },

@@ -52,16 +52,17 @@ export const privacy: typeof english = {
       paragraphs: [
         'Quasi tutto resta finché non lo elimini o non elimini l’account. Il resto scade e una pulizia giornaliera lo cancella:',
         'I codici dopo {{codeMinutes}} minuti. I Flash dopo 24 ore. Le offerte non accettate dopo {{offerDays}} giorni. I file caricati e mai pubblicati dopo {{uploadDays}} giorni. Le notifiche dopo {{notificationDays}} giorni. I contatori contro gli abusi, associati a un’impronta di account, email o indirizzo IP, al massimo dopo un giorno.',
-        'La copia di un contenuto segnalato resta fino a 30 giorni dopo la chiusura del caso, anche se elimini l’originale.',
+        'La copia di un contenuto segnalato resta fino a 30 giorni dopo la chiusura del caso, anche se elimini l’originale. La traccia della decisione resta finché esiste l’account dell’autore.',
+        'I dati cancellati possono restare nei backup del database per altri 14 giorni.',
       ],
     },
     deletion: {
       title: 'Se elimini l’account',
       paragraphs: [
         'La sessione si chiude e il profilo sparisce subito. Contenuti e file sono cancellati di solito in pochi minuti, e sempre entro 30 giorni. Resta solo questo:',
-        'I tuoi messaggi di testo, firmati “Utente eliminato”, finché anche l’altra persona non elimina l’account. Le bacheche di studio che hai aggiunto, che non indicano l’autore.',
-        'Il numero casuale del tuo account, senza nome né indirizzo: in quelle chat e in una voce che dice solo che l’account è stato eliminato.',
-        'Se hai ricevuto segnalazioni: il caso, con la copia del contenuto e un’impronta del tuo indirizzo email, al massimo per 30 giorni.',
+        'I tuoi messaggi di testo, firmati “Utente eliminato”, e quelli che hai ricevuto, finché anche l’altra persona non elimina l’account. Le bacheche di studio che hai aggiunto, che non indicano l’autore.',
+        'Il numero casuale del tuo account, senza nome né indirizzo: in quelle chat, nei casi di moderazione che le riguardano e in una voce che dice solo che l’account è stato eliminato.',
+        'Se una segnalazione su di te è ancora aperta: il caso, con la copia del contenuto e un’impronta del tuo indirizzo email, al massimo per 30 giorni.',
         'Se l’account era sospeso: un’impronta del tuo indirizzo email per 12 mesi, per rifiutare un nuovo account. Dall’impronta non si può leggere l’indirizzo.',
       ],
     },

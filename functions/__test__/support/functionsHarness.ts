@@ -65,6 +65,17 @@ export function setUpFunctions() {
       await write(db.doc(path));
       return { data: { before, after: await db.doc(path).get() } };
     },
+    /** Writes `count` documents; `buildEntry(index)` returns `[path, data]`. */
+    async seedBulk(count, buildEntry) {
+      for (let start = 0; start < count; start += 500) {
+        const batch = db.batch();
+        for (let index = start; index < Math.min(count, start + 500); index++) {
+          const [path, data] = buildEntry(index);
+          batch.set(db.doc(path), data);
+        }
+        await batch.commit();
+      }
+    },
     /** Uploads as the app would, and returns the URL for a record. */
     async uploadFile(userId, key) {
       await callFunction('createMediaUpload', userId, { key, size: 1 });

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { signIn } from '../support/auth';
+import { fetchLatestCode, getCodeField, requestCode, signIn } from '../support/auth';
 import { createStudent, expect, test } from '../support/fixtures';
 import { createListing } from '../support/housing';
 import { getButton, getField } from '../support/page';
@@ -42,4 +42,24 @@ test('the deletion link survives sign-in, and offers the export first', async ({
   await page.context().setOffline(true);
   await expect(getButton(page, 'Delete my account')).toBeDisabled();
   await expect(getButton(page, /^Export my data/)).toBeDisabled();
+});
+
+test('a suspended user reads the rules and deletes the account, and cannot sign up again', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  const suspension = { caseId: 'listing_room', reason: 'scam', appealStatus: null };
+  const { email } = await createStudent('Anna', { status: 'suspended', suspension });
+  await signIn(page, email);
+  await page.getByRole('link', { name: 'Community rules' }).click();
+  await expect(page.getByRole('heading', { name: 'Be honest' })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toContainText('for 12 months');
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete my account').click();
+  await requestCode(page, email);
+  await getCodeField(page).fill(await fetchLatestCode(email));
+  await expect(page.getByRole('main')).toContainText('belonged to a suspended account');
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStyles } from '../../styles/market/ItemCard.styles';
 import { formatItemPrice } from '../../utils/market/itemText';
 import { MediaImage } from '../media/MediaImage';
+import { FavoriteButton } from '../saved/FavoriteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
@@ -16,26 +17,29 @@ export function ItemCard({ item }: Readonly<{ item: MarketItem }>) {
   const [coverUrl] = item.photos;
   const isReserved = item.status === 'reserved';
   return (
-    <Card onPress={() => router.push(`/items/${item.id}`)}>
-      {!!coverUrl && <MediaImage url={coverUrl} style={styles.photo} />}
-      {item.status !== 'available' && (
-        <View style={[styles.ribbon, isReserved && styles.reservedRibbon]}>
-          <AppText variant="captionBold" color={isReserved ? 'onHighlight' : 'onPrimary'}>
-            {t(`market.statuses.${item.status}`)}
+    <View>
+      <Card onPress={() => router.push(`/items/${item.id}`)}>
+        {!!coverUrl && <MediaImage url={coverUrl} style={styles.photo} />}
+        {item.status !== 'available' && (
+          <View style={[styles.ribbon, isReserved && styles.reservedRibbon]}>
+            <AppText variant="captionBold" color={isReserved ? 'onHighlight' : 'onPrimary'}>
+              {t(`market.statuses.${item.status}`)}
+            </AppText>
+          </View>
+        )}
+        <View style={styles.details}>
+          <AppText variant="cardTitle" color="accentText">
+            {formatItemPrice(item.price)}
+          </AppText>
+          <AppText numberOfLines={1}>{item.title}</AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {t(`market.conditions.${item.condition}`)}
+            {item.swapAccepted && ` · ${t('market.swapBadge')}`}
           </AppText>
         </View>
-      )}
-      <View style={styles.details}>
-        <AppText variant="cardTitle" color="accentText">
-          {formatItemPrice(item.price)}
-        </AppText>
-        <AppText numberOfLines={1}>{item.title}</AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {t(`market.conditions.${item.condition}`)}
-          {item.swapAccepted && ` · ${t('market.swapBadge')}`}
-        </AppText>
-      </View>
-    </Card>
+      </Card>
+      <FavoriteButton targetType="item" target={item} style={styles.favoriteButton} />
+    </View>
   );
 }
 

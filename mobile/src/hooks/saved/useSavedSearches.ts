@@ -16,6 +16,7 @@ import { describeSearch } from '../../utils/saved/searchText';
 import { showToast } from '../../utils/toast';
 import { useUserId } from '../auth/useUserId';
 import { refreshLists, replaceListRow } from '../listCache';
+import { useDebouncedValue } from '../useDebouncedValue';
 import { usePagedList } from '../usePagedList';
 
 const SAVED_SEARCHES_KEY = ['savedSearches'] as const;
@@ -33,13 +34,16 @@ export function useSavedSearches() {
   return usePagedList(SAVED_SEARCHES_KEY, () => fetchSavedSearchPage(userId));
 }
 
+/** `criteria` can change on every keystroke, so the look-up waits for a pause. */
 export function useSaveSearch(criteria: SearchCriteria) {
   const queryClient = useQueryClient();
   const userId = useUserId();
   const criteriaKey = getCriteriaKey(criteria);
+  const debouncedKey = useDebouncedValue(criteriaKey);
   const { data: isSaved = false } = useQuery({
     queryKey: getIsSavedKey(criteriaKey),
     queryFn: () => fetchIsSearchSaved(userId, criteriaKey),
+    enabled: debouncedKey === criteriaKey,
     meta: { isTransient: true },
   });
   const { mutate, isPending } = useMutation({

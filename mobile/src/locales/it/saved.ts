@@ -25,7 +25,7 @@ export const saved: typeof english = {
   manageSearches: 'Gestisci',
   searchUsage: 'Ricerche: {{searchCount}} su {{max}}. I nuovi annunci arrivano in Notifiche.',
   searchTitle: '{{subject}} a {{city}}',
-  listingTypes: { any: 'Alloggi', room: 'Stanze', flat: 'Appartamenti', takeover: 'Subentri' },
+  listingTypes: { any: 'Alloggi', room: 'Stanze', flat: 'Case', takeover: 'Subentri' },
   minPrice: 'Da {{price}}',
   moveIn: 'Ingresso: {{date}}',
   deleteSearch: 'Elimina la ricerca: {{title}}',

@@ -1,4 +1,5 @@
-import { countHousingFilters, EMPTY_HOUSING_FILTERS, type HousingFilters } from '@cortile/domain';
+import { countHousingFilters, EMPTY_HOUSING_FILTERS, toHousingCriteria } from '@cortile/domain';
+import type { HousingFilters } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { AreaPickerSheet } from '../../components/housing/AreaPickerSheet';
 import { HousingFilterSheet } from '../../components/housing/HousingFilterSheet';
 import { HousingToolbar } from '../../components/housing/HousingToolbar';
 import { LISTING_CARD_HEIGHT, renderListingCard } from '../../components/housing/ListingCard';
+import { SaveSearchBar } from '../../components/saved/SaveSearchBar';
 import { AddButton } from '../../components/ui/AddButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -23,6 +25,7 @@ export function HousingScreen() {
   const [openSheet, setOpenSheet] = useState<'areas' | 'filters' | null>(null);
   const { city, filters } = search;
   const filterCount = countHousingFilters(filters);
+  const canSaveSearch = filterCount > 0 || listings.data?.length === 0;
   const clearAction = {
     label: t('common.clearFilters'),
     onPress: () => updateHousingFilters(EMPTY_HOUSING_FILTERS),
@@ -58,6 +61,7 @@ export function HousingScreen() {
         renderRow={renderListingCard}
         rowHeight={LISTING_CARD_HEIGHT}
         gridColumnCount={1}
+        header={canSaveSearch ? <SaveSearchBar criteria={toHousingCriteria(search)} /> : undefined}
         emptyState={{
           icon: 'home-outline',
           title: t('housing.emptyTitle'),

@@ -1,10 +1,11 @@
-import { countMarketFilters, type MarketFiltersWithSort } from '@cortile/domain';
+import { countMarketFilters, toMarketCriteria, type MarketFiltersWithSort } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ITEM_CARD_HEIGHT, renderItemCard } from '../../components/market/ItemCard';
 import { MarketFilterSheet } from '../../components/market/MarketFilterSheet';
 import { MarketToolbar } from '../../components/market/MarketToolbar';
+import { SaveSearchBar } from '../../components/saved/SaveSearchBar';
 import { AddButton } from '../../components/ui/AddButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -21,6 +22,8 @@ export function MarketScreen() {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filterCount = countMarketFilters(search);
   const isFiltered = filterCount > 0 || search.text !== '' || search.category !== null;
+  const canSaveSearch = isFiltered || items.data?.length === 0;
+  const criteria = toMarketCriteria({ ...search, text: inputText });
   const clearAction = { label: t('common.clearFilters'), onPress: clearMarketSearch };
 
   function handleApply(filters: MarketFiltersWithSort) {
@@ -53,6 +56,7 @@ export function MarketScreen() {
         renderRow={renderItemCard}
         rowHeight={ITEM_CARD_HEIGHT}
         gridColumnCount={2}
+        header={canSaveSearch ? <SaveSearchBar criteria={criteria} /> : undefined}
         emptyState={{
           icon: 'pricetags-outline',
           title: t(isFiltered ? 'market.emptyFilteredTitle' : 'market.emptyTitle'),

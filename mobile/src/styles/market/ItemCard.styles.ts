@@ -14,5 +14,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.overlay,
   },
   reservedRibbon: { backgroundColor: colors.highlight },
+  favoriteButton: { position: 'absolute', top: 4, right: 4 },
   details: { paddingHorizontal: 12, paddingVertical: 10 },
 }));

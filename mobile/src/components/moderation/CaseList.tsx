@@ -1,8 +1,6 @@
 import type { ModerationCase } from '@cortile/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CASE_FILTERS, useCases } from '../../hooks/moderation/useCases';
-import { ChipGroup } from '../ui/ChipGroup';
+import { useCases, type CaseFilter } from '../../hooks/moderation/useCases';
 import { PagedList } from '../ui/PagedList';
 import { CaseRow } from './CaseRow';
 
@@ -10,27 +8,16 @@ const renderCaseRow = (moderationCase: ModerationCase) => (
   <CaseRow moderationCase={moderationCase} />
 );
 
-export function CaseList() {
+export function CaseList({ filter }: Readonly<{ filter: CaseFilter }>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<(typeof CASE_FILTERS)[number]>('open');
-  const options = CASE_FILTERS.map((value) => ({
-    value,
-    label: t(`moderation.queue.filters.${value}.label`),
-  }));
+  const cases = useCases(filter);
   return (
     <PagedList
-      list={useCases(filter)}
+      // In a browser, a FlashList that was emptied behind another screen draws no later rows.
+      key={String(!cases.data?.length)}
+      list={cases}
       renderRow={renderCaseRow}
       rowHeight={124}
-      scrollResetKey={filter}
-      header={
-        <ChipGroup
-          label={t('common.filters')}
-          options={options}
-          value={filter}
-          onChange={setFilter}
-        />
-      }
       emptyState={{
         icon: 'shield-checkmark-outline',
         title: t(`moderation.queue.filters.${filter}.emptyTitle`),

@@ -10,6 +10,8 @@ import {
 } from '../../services/moderation/caseService';
 import { useLiveList, useLiveQuery } from '../useLiveQuery';
 
+export type { CaseFilter };
+
 export const CASE_FILTERS = ['open', 'closed', 'suspensions'] as const satisfies CaseFilter[];
 
 // None of these applies `useVisibilityFilter`: a block must not keep a case from a moderator.

@@ -1,4 +1,4 @@
-import type { MarketItem } from '@cortile/domain';
+import { buildReportTarget, type MarketItem } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { BuyerActions } from '../../components/market/BuyerActions';
 import { ItemFacts } from '../../components/market/ItemFacts';
@@ -6,11 +6,14 @@ import { ItemOfferList } from '../../components/market/ItemOfferList';
 import { ItemSummary } from '../../components/market/ItemSummary';
 import { OfferCard } from '../../components/market/OfferCard';
 import { SellerActions } from '../../components/market/SellerActions';
+import { HiddenNotice } from '../../components/moderation/HiddenNotice';
+import { ReportButton } from '../../components/moderation/ReportButton';
 import { UserCard } from '../../components/profile/UserCard';
+import { FavoriteButton } from '../../components/saved/FavoriteButton';
+import { ScamWarning } from '../../components/scams/ScamWarning';
 import { AppText } from '../../components/ui/AppText';
 import { DetailLayout } from '../../components/ui/DetailLayout';
 import { MenuButton } from '../../components/ui/MenuButton';
-import { Notice } from '../../components/ui/Notice';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useItem } from '../../hooks/market/useItems';
@@ -23,19 +26,29 @@ function ItemDetail({ item }: Readonly<{ item: MarketItem }>) {
   const userId = useUserId();
   const isSeller = item.ownerId === userId;
   const ownOffer = useOffer(item.id, isSeller ? null : userId);
+  const reportTarget = buildReportTarget('item', item.id, item.ownerId);
   const shareActions = useShareActions(`/items/${item.id}`, item.title);
   return (
     <DetailLayout
       photos={item.photos}
-      actions={<MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />}
+      actions={
+        <>
+          <FavoriteButton targetType="item" target={item} />
+          <MenuButton icon="share-outline" label={t('common.share')} actions={shareActions} />
+          <ReportButton target={reportTarget} />
+        </>
+      }
       footer={
         isSeller ? <SellerActions item={item} /> : <BuyerActions item={item} offer={ownOffer} />
       }
     >
       {item.status === 'hidden' && (
-        <Notice variant="neutral" icon="information-circle" title={t('market.hiddenNotice')} />
+        <HiddenNotice target={reportTarget} title={t('market.hiddenNotice')} />
       )}
       <ItemSummary item={item} />
+      {!isSeller && (
+        <ScamWarning text={`${item.title}\n${item.description}`} target={reportTarget} />
+      )}
       {isSeller && <ItemOfferList item={item} />}
       {ownOffer && <OfferCard item={item} offer={ownOffer} />}
       <ItemFacts item={item} />

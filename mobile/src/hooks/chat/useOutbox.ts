@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { deleteAttachmentFile, uploadAttachmentFile } from '../../services/chat/attachmentService';
 import { writeMessage } from '../../services/chat/messageService';
 import { createOutbox, type Outbox } from '../../services/chat/outbox';
-import { loadOutboxEntries, saveOutboxEntries } from '../../storage/chat/outboxStorage';
+import { createOutboxStorage } from '../../storage/chat/outboxStorage';
 import type { OutboxEntry } from '../../types/chat';
 import { showErrorToast } from '../../utils/toast';
 import { useUserId } from '../auth/useUserId';
@@ -16,8 +16,7 @@ function getOutbox(queryClient: QueryClient, userId: string): Outbox {
   const outbox =
     outboxes.get(queryClient) ??
     createOutbox({
-      loadEntries: () => loadOutboxEntries(userId),
-      saveEntries: (entries) => saveOutboxEntries(userId, entries),
+      ...createOutboxStorage(userId),
       onStorageError: showErrorToast,
       uploadFile: uploadAttachmentFile,
       deleteFile: deleteAttachmentFile,

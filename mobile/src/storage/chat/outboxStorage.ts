@@ -1,13 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { OutboxEntry } from '../../types/chat';
 import { getAccountStorage } from '../accountStorage';
 
-const STORAGE_KEY = 'outbox/v1';
+const KEY_PREFIX = 'outbox/v1/';
+const KEY_PATTERN = new RegExp(`${KEY_PREFIX}.+`);
 
-export async function loadOutboxEntries(userId: string): Promise<OutboxEntry[]> {
-  const json = await getAccountStorage(userId).getItem(STORAGE_KEY);
-  return JSON.parse(json ?? '[]') as OutboxEntry[];
+type StoredEntry = { sequence: number; entry: OutboxEntry };
+
+/** The account's unsent entries, in sending order. */
+export async function loadOutboxEntries(userId: string): Promise<StoredEntry[]> {
+  const names = (await AsyncStorage.getAllKeys()).flatMap((key) => KEY_PATTERN.exec(key) ?? []);
+  const values = await Promise.all(names.map(getAccountStorage(userId).getItem));
+  return values
+    .flatMap((json) => (json ? (JSON.parse(json) as StoredEntry) : []))
+    .sort((first, second) => first.sequence - second.sequence);
 }
 
-export function saveOutboxEntries(userId: string, entries: OutboxEntry[]): Promise<void> {
-  return getAccountStorage(userId).setItem(STORAGE_KEY, JSON.stringify(entries));
+/**
+ * Browser tabs share the storage, so each entry has its own key, and a save touches only the entries
+ * that this instance has added, changed or removed. Calls must not overlap.
+ */
+export function createOutboxStorage(userId: string) {
+  const storage = getAccountStorage(userId);
+  const storedById = new Map<string, StoredEntry>();
+
+  // The time orders the entries of different tabs; the maximum covers a clock that is set back.
+  const getNextSequence = () =>
+    Math.max(Date.now(), ...[...storedById.values()].map(({ sequence }) => sequence + 1));
+
+  async function saveEntry(entry: OutboxEntry): Promise<void> {
+    const previous = storedById.get(entry.clientId);
+    const stored = { sequence: previous?.sequence ?? getNextSequence(), entry };
+    const json = JSON.stringify(stored);
+    if (json === JSON.stringify(previous)) return;
+    await storage.setItem(KEY_PREFIX + entry.clientId, json);
+    storedById.set(entry.clientId, stored);
+  }
+
+  return {
+    loadEntries: async (): Promise<OutboxEntry[]> => {
+      const storedEntries = await loadOutboxEntries(userId);
+      for (const stored of storedEntries) storedById.set(stored.entry.clientId, stored);
+      return storedEntries.map(({ entry }) => entry);
+    },
+    saveEntries: async (entries: OutboxEntry[]): Promise<void> => {
+      const currentIds = new Set(entries.map(({ clientId }) => clientId));
+      for (const clientId of [...storedById.keys()].filter((id) => !currentIds.has(id))) {
+        await storage.removeItem(KEY_PREFIX + clientId);
+        storedById.delete(clientId);
+      }
+      for (const entry of entries) await saveEntry(entry);
+    },
+  };
 }

@@ -1,21 +1,16 @@
 import type { Conversation } from '@cortile/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { markConversationRead } from '../../services/chat/conversationService';
 import { useUserId } from '../auth/useUserId';
+import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
-
-function subscribeToAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
 
 /** Marks the thread read up to `newestMessageId`, but only while the user can see it. */
 export function useReadReceipt(conversation: Conversation, newestMessageId: string | undefined) {
   const hasUnread = conversation.unreadByIds.includes(useUserId());
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isAppActive = useIsAppActive();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { mutate } = useMutation({
@@ -23,7 +18,7 @@ export function useReadReceipt(conversation: Conversation, newestMessageId: stri
     retry: 3,
     meta: { isSilent: true },
   });
-  const shouldMarkRead = hasUnread && appState === 'active' && isFocused && isOnline;
+  const shouldMarkRead = hasUnread && isAppActive && isFocused && isOnline;
   useEffect(() => {
     if (shouldMarkRead && newestMessageId) mutate(newestMessageId);
   }, [shouldMarkRead, newestMessageId, mutate]);

@@ -5,5 +5,11 @@ export const chatIndexes: IndexDefinition[] = [
     ['visibleToIds', 'contains'],
     ['lastMessageAt', 'desc'],
   ]),
+  defineIndex('conversations', [
+    ['unreadByIds', 'contains'],
+    ['lastMessageAt', 'desc'],
+  ]),
+  defineIndex('conversations', [['visibleToIds', 'contains'], 'meeting.startsAt']),
+  defineIndex('messages', ['type', ['createdAt', 'desc']]),
   defineIndex('messages', ['senderId', 'createdAt']),
 ];

@@ -1,4 +1,5 @@
-import { MINUTE_MS, type CallableInput, type MessageContent } from '@cortile/domain';
+import { buildResponse, buildResponseId, MINUTE_MS, toMeeting } from '@cortile/domain';
+import type { CallableInput, MeetingDecision, MeetingTerms, MessageContent } from '@cortile/domain';
 import { fetchConversationTarget } from '@cortile/functions/src/chat/conversationTarget';
 import { ensureConversation } from '@cortile/functions/src/chat/ensureConversation';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -40,4 +41,18 @@ export async function createConversation(
   }
   await batch.commit();
   return conversationId;
+}
+
+export async function createResponse(
+  db: Firestore,
+  conversationId: string,
+  proposalId: string,
+  senderId: string,
+  decision: MeetingDecision,
+): Promise<void> {
+  const messages = db.collection(`conversations/${conversationId}/messages`);
+  const terms = (await messages.doc(proposalId).get()).data() as MeetingTerms;
+  const response = buildResponse(toMeeting(proposalId, terms), decision);
+  const id = buildResponseId(response);
+  await messages.doc(id).set(buildMessageDocument(conversationId, id, senderId, response));
 }

@@ -1,5 +1,6 @@
 import type { Listing } from '../housing';
 import type { MarketItem } from '../market';
+import type { Meeting } from './meeting';
 import type { MessagePreview } from './message';
 
 /** Counting stops here, which bounds the cost of a count; the app shows "99+". */
@@ -22,6 +23,8 @@ export type Conversation = {
   context: ConversationContext | null;
   lastMessage: MessagePreview | null;
   lastMessageAt: number;
+  /** The newest proposal, while it is accepted and not cancelled. */
+  meeting: Meeting | null;
   lastReadAt: Record<string, number>;
   unread: Record<string, number>;
   /** The members whose `unread` is above 0, for the tab badge's query. */

@@ -6,7 +6,7 @@ import { deleteWithSubcollections } from '../common/paging';
 import type { Services } from '../common/services';
 
 /** An allowlist, so that the content of a new message type is removed by default. */
-const RETAINED_MESSAGE_TYPES: readonly MessageType[] = ['text'];
+const RETAINED_MESSAGE_TYPES: readonly MessageType[] = ['text', 'preset'];
 const REMOVED_MESSAGE_TYPE = 'removed';
 
 export function anonymizeMessages({ db }: Services, documents: QueryDocumentSnapshot[]) {

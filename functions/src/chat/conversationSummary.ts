@@ -1,8 +1,7 @@
-import { getOtherMemberId, MAX_UNREAD_COUNT, toRecord, truncateText } from '@cortile/domain';
+import { buildContentPreview, getOtherMemberId, MAX_UNREAD_COUNT, toRecord } from '@cortile/domain';
 import type { Conversation, Message, MessagePreview } from '@cortile/domain';
 import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
-
-const PREVIEW_LENGTH = 120;
+import { fetchAgreedMeeting } from './agreedMeeting';
 
 /** Timestamps, because milliseconds would drop the microseconds that order two messages. */
 type ReadTimes = Record<string, Timestamp>;
@@ -12,14 +11,12 @@ export function getReadTimes(conversationSnapshot: DocumentSnapshot): ReadTimes 
 }
 
 function buildPreview(message: Message): MessagePreview {
-  const { id, senderId, type } = message;
-  const text = 'text' in message ? truncateText(message.text, PREVIEW_LENGTH) : '';
-  return { id, senderId, type, text };
+  return { id: message.id, senderId: message.senderId, ...buildContentPreview(message) };
 }
 
 /**
- * Recomputes the last message and unread counts from the messages and `lastReadAt`. Nothing is
- * incremented, so a repeated or late event gives the same result.
+ * Recomputes the last message, meeting and unread counts from the messages and `lastReadAt`.
+ * Nothing is incremented, so a repeated or late event gives the same result.
  */
 export async function updateConversationSummary(
   transaction: Transaction,
@@ -36,9 +33,10 @@ export async function updateConversationSummary(
       .limit(MAX_UNREAD_COUNT);
     return [memberId, (await transaction.get(query.count())).data().count] as const;
   };
-  const [latestPage, unreadCounts] = await Promise.all([
+  const [latestPage, unreadCounts, meeting] = await Promise.all([
     transaction.get(messages.orderBy('createdAt', 'desc').limit(1)),
     Promise.all(conversation.memberIds.map(countUnread)),
+    fetchAgreedMeeting(transaction, messages),
   ]);
   const [latest] = latestPage.docs;
   if (!latest) return;
@@ -47,6 +45,7 @@ export async function updateConversationSummary(
     visibleToIds: conversation.memberIds,
     lastMessage: buildPreview(toRecord<Message>(latest)),
     lastMessageAt: latest.get('createdAt') as Timestamp,
+    meeting,
     lastReadAt,
     unread: Object.fromEntries(unreadCounts),
     unreadByIds: unreadCounts.filter(([, count]) => count > 0).map(([memberId]) => memberId),

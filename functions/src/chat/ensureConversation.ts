@@ -21,6 +21,7 @@ export async function ensureConversation(
       ...conversation,
       lastMessage: null,
       lastMessageAt: FieldValue.serverTimestamp(),
+      meeting: null,
       lastReadAt: {},
       unread: Object.fromEntries(conversation.memberIds.map((memberId) => [memberId, 0])),
       unreadByIds: [],

@@ -3,6 +3,7 @@ import type {
   ErrorCode,
   ErrorDetails,
   MediaExtension,
+  MeetingStatus,
   MessageContent,
   MessageEnvelope,
 } from '@cortile/domain';
@@ -33,11 +34,13 @@ export type OutboxEntry = OutgoingMessage & {
 };
 
 /** A stored message or an outbox entry, as the thread shows it. */
-export type ThreadMessage = Pick<OutboxEntry, 'senderId' | 'content' | 'progress' | 'failure'> & {
+export type ThreadMessage = Omit<OutboxEntry, 'clientId' | 'queuedAt' | 'status'> & {
   id: string;
   createdAt: number;
   /** `waiting` is an entry behind a failed one. Only the other member's messages are `received`. */
   status: OutboxEntry['status'] | 'waiting' | 'seen' | 'received';
+  /** For a proposal and its responses: the proposal's current status. */
+  meetingStatus?: MeetingStatus;
 };
 
 /**

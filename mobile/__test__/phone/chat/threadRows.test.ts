@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@cortile/domain';
+import { buildResponseId, MINUTE_MS } from '@cortile/domain';
 import { buildThreadRows } from '../../../src/utils/chat/threadRows';
 
 // Two minutes after local midnight, so a clock that is five minutes slow is on the day before.
@@ -48,4 +48,36 @@ test('each message has its status, and each day one separator', () => {
   );
   expect(rows.map(({ status }) => status).join(' ')).toBe('received seen sent failed waiting');
   expect(rows.filter(({ startsDay }) => startsDay)).toMatchObject([{ id: 'a' }, { id: 'b' }]);
+});
+
+const buildProposal = (id) => ({ id, createdAt: NOW, type: 'proposal' });
+const buildResponse = (proposalId, decision) => ({
+  id: buildResponseId({ proposalId, decision }),
+  createdAt: NOW,
+  type: 'response',
+  proposalId,
+  decision,
+});
+
+test.each([
+  ['no answer', [buildProposal('a')], 'pending'],
+  ['a proposal on an older page', [buildResponse('a', 'accepted')], 'accepted'],
+  [
+    'a cancellation',
+    [buildProposal('a'), buildResponse('a', 'accepted'), buildResponse('a', 'cancelled')],
+    'cancelled cancelled cancelled',
+  ],
+  [
+    'a refusal and a new proposal',
+    [buildProposal('a'), buildResponse('a', 'declined'), buildProposal('b')],
+    'declined declined pending',
+  ],
+  [
+    'an acceptance that arrives after a new proposal',
+    [buildProposal('a'), buildProposal('b'), buildResponse('a', 'accepted')],
+    'superseded pending superseded',
+  ],
+])('meeting statuses with %s', (_name, messages, expected) => {
+  const rows = buildThreadRows(messages.reverse(), [], { userId: 'self', otherMemberReadAt: 0 });
+  expect(rows.map(({ meetingStatus }) => meetingStatus).join(' ')).toBe(expected);
 });

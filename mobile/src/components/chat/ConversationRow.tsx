@@ -1,4 +1,5 @@
-import { getOtherMemberId, MAX_UNREAD_COUNT, type Conversation } from '@cortile/domain';
+import { buildContentPreview, getOtherMemberId, MAX_UNREAD_COUNT } from '@cortile/domain';
+import type { Conversation } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,9 @@ export function ConversationRow({ conversation }: Readonly<{ conversation: Conve
 
   function getPreview(): string {
     const entry = unsentEntries.at(-1);
-    const message = entry ? { ...entry.content, senderId: userId } : lastMessage;
+    const message = entry
+      ? { ...buildContentPreview(entry.content), senderId: userId }
+      : lastMessage;
     if (!message) return t('chat.noMessages');
     const text = getPreviewText(message);
     return message.senderId === userId ? t('chat.ownPreview', { text }) : text;

@@ -1,3 +1,4 @@
+import { toMeeting } from '@cortile/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,20 +6,54 @@ import { useStyles } from '../../styles/chat/MessageBody.styles';
 import type { ThreadMessage } from '../../types/chat';
 import { formatDuration } from '../../utils/chat/messageText';
 import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { MessagePhoto } from './MessagePhoto';
+import { ProposalCard } from './ProposalCard';
+import { ProposalResponse } from './ProposalResponse';
 import { VoiceNote } from './VoiceNote';
 
 type Props = Readonly<{ message: ThreadMessage; onPress: () => void; onLongPress?: () => void }>;
 
 /** The part of a bubble that depends on the message's type. */
-export function MessageBody({ message: { id, content }, ...pressHandlers }: Props): ReactElement {
+export function MessageBody({ message, ...pressHandlers }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { id, content, status, meetingStatus } = message;
   switch (content.type) {
     case 'text':
       return <AppText>{content.text}</AppText>;
+    case 'preset':
+      return (
+        <>
+          <AppText>{t(`chat.presets.${content.presetId}`)}</AppText>
+          <Row gap={4}>
+            <Icon name="language" size={13} color="textMuted" />
+            <AppText variant="caption" color="textMuted">
+              {t(status === 'received' ? 'chat.presetReceived' : 'chat.presetSent')}
+            </AppText>
+          </Row>
+        </>
+      );
+    case 'proposal':
+      return (
+        <ProposalCard
+          meeting={toMeeting(id, content)}
+          status={meetingStatus}
+          isOwn={status !== 'received'}
+        />
+      );
+    case 'response':
+      return <ProposalResponse response={content} status={meetingStatus} />;
+    case 'hidden':
+    case 'removed':
+      return (
+        <Row gap={6}>
+          <Icon name="eye-off-outline" size={16} color="textMuted" />
+          <AppText color="textMuted">{t(`chat.types.${content.type}`)}</AppText>
+        </Row>
+      );
     case 'photo':
       return (
         <Touchable

@@ -3,7 +3,9 @@ import { Pressable, View } from 'react-native';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { useStyles } from '../../styles/chat/MessageBubble.styles';
 import type { ThreadMessage } from '../../types/chat';
-import { formatMessageStatus } from '../../utils/chat/messageText';
+import { formatMessageStatus, getTypedText } from '../../utils/chat/messageText';
+import { toReportTarget } from '../../utils/chat/reportTarget';
+import { ScamWarning } from '../scams/ScamWarning';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ToneScope } from '../ui/ThemeProvider';
@@ -19,6 +21,7 @@ export function MessageBubble({ message, onSelect }: Props) {
   const styles = useStyles();
   const hasMenu = useMessageActions(message).length > 0;
   const isOwn = message.status !== 'received';
+  const receivedText = isOwn ? null : getTypedText(message.content);
   const handleOpenMenu = hasMenu
     ? () => onSelect({ messageId: message.id, view: 'menu' })
     : undefined;
@@ -30,7 +33,11 @@ export function MessageBubble({ message, onSelect }: Props) {
           accessible={false}
           tabIndex={-1}
           onLongPress={handleOpenMenu}
-          style={[styles.bubble, isOwn ? styles.sent : styles.received]}
+          style={[
+            styles.bubble,
+            isOwn ? styles.sent : styles.received,
+            message.content.type === 'proposal' && styles.card,
+          ]}
         >
           <ToneScope tone={isOwn ? 'primary' : 'default'}>
             <MessageBody
@@ -51,6 +58,7 @@ export function MessageBubble({ message, onSelect }: Props) {
         {handleOpenMenu && <MessageMenuButton onPress={handleOpenMenu} />}
       </View>
       <DeliveryFailure message={message} />
+      {!!receivedText && <ScamWarning text={receivedText} target={toReportTarget(message)} />}
     </View>
   );
 }

@@ -6,13 +6,13 @@ import { useStyles } from '../../styles/chat/MessageList.styles';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
 import { MessageList } from './MessageList';
+import { SuggestionBar } from './SuggestionBar';
 
 export function ThreadMessages({ conversation }: Readonly<{ conversation: Conversation }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const thread = useThread(conversation);
-  if (thread.data?.length) return <MessageList thread={thread} />;
-  return (
+  const placeholder = (
     <ScrollView contentContainerStyle={styles.placeholder}>
       {thread.data ? (
         <EmptyState
@@ -24,5 +24,11 @@ export function ThreadMessages({ conversation }: Readonly<{ conversation: Conver
         <QueryFallback query={thread} skeletonHeights={[56, 56, 56]} />
       )}
     </ScrollView>
+  );
+  return (
+    <>
+      {thread.data?.length ? <MessageList thread={thread} /> : placeholder}
+      {thread.data && <SuggestionBar messages={thread.data} />}
+    </>
   );
 }

@@ -15,9 +15,18 @@ export type DateFieldProps = FieldProps &
     onChange: (value: CalendarDate | null) => void;
     placeholder?: string;
     isClearable?: boolean;
+    /** The selectable dates, inclusive. */
+    range?: { min: CalendarDate; max: CalendarDate };
   }>;
 
-export function DateField({ value, onChange, placeholder, isClearable, ...field }: DateFieldProps) {
+export function DateField({
+  value,
+  onChange,
+  placeholder,
+  isClearable,
+  range,
+  ...field
+}: DateFieldProps) {
   const { t, i18n } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -56,6 +65,9 @@ export function DateField({ value, onChange, placeholder, isClearable, ...field 
             locale={i18n.language}
             label={field.label}
             date={value ? toLocalDate(value) : undefined}
+            validRange={
+              range && { startDate: toLocalDate(range.min), endDate: toLocalDate(range.max) }
+            }
             startYear={2020}
             endYear={2099}
             startWeekOnMonday

@@ -23,6 +23,7 @@ export function useContextSummary(conversation: Conversation) {
   const isGone = status === 'deleted';
   const isOpen = status === undefined || status === 'active' || status === 'available';
   return {
+    ownerId: record?.ownerId,
     title: context.title,
     description: facts.join(' · '),
     icon: isListing ? ('home-outline' as const) : ('pricetag-outline' as const),

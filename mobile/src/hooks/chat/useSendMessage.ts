@@ -1,4 +1,4 @@
-import { MAX_VIDEO_DURATION_SEC } from '@cortile/domain';
+import { buildResponseId, MAX_VIDEO_DURATION_SEC } from '@cortile/domain';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import {
@@ -21,8 +21,9 @@ export function useSendMessage(conversationId: string) {
   const senderId = useUserId();
   const outbox = useOutbox();
   return (content: OutgoingContent): boolean => {
+    const clientId = content.type === 'response' ? buildResponseId(content) : randomUUID();
     try {
-      void outbox.enqueueMessage({ clientId: randomUUID(), conversationId, senderId, content });
+      void outbox.enqueueMessage({ clientId, conversationId, senderId, content });
       return true;
     } catch (error) {
       showErrorToast(error);

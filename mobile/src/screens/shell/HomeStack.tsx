@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useMeetingReminders } from '../../hooks/chat/useMeetingReminders';
 import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
 import { useLocalNotifications } from '../../hooks/notifications/useLocalNotifications';
 import { useLocaleSync } from '../../hooks/profile/useLocaleSync';
@@ -8,5 +9,6 @@ export function HomeStack() {
   useLocaleSync();
   useOutboxDelivery();
   useLocalNotifications();
+  useMeetingReminders();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -23,7 +23,7 @@ export function fetchOlderMessages(conversationId: string, cursor: PageCursor) {
 
 /** Idempotent, because `clientId` is the document id. */
 export async function writeMessage(message: MessageEnvelope & MessageContent): Promise<void> {
-  const { conversationId, clientId, senderId } = message;
+  const { conversationId, clientId } = message;
   const reference = getDocumentReference('conversations', conversationId, 'messages', clientId);
   try {
     await runWrite((transaction) =>
@@ -31,7 +31,8 @@ export async function writeMessage(message: MessageEnvelope & MessageContent): P
     );
   } catch (error) {
     // The rules refuse the repeat of a committed write exactly as they refuse a blocked sender.
+    // The stored message is the other member's only when both have cancelled one meeting.
     const isRefused = toAppError(error).code === 'not_allowed';
-    if (!isRefused || (await fetchRecord<Message>(reference))?.senderId !== senderId) throw error;
+    if (!isRefused || !(await fetchRecord<Message>(reference))) throw error;
   }
 }

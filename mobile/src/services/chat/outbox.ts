@@ -4,7 +4,7 @@ import type { LocalFile, OutboxEntry, OutgoingMessage } from '../../types/chat';
 import { toAppError } from '../../utils/toAppError';
 import { createOutboxQueue, type OutboxStorage } from './outboxQueue';
 
-/** This many messages of the maximum length fit in one AsyncStorage entry on Android. */
+/** This many messages of the maximum length take a fifth of AsyncStorage's 6 MB on Android. */
 export const MAX_UNSENT_COUNT = 100;
 export const MAX_ATTEMPT_COUNT = 4;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -120,6 +120,10 @@ export function createOutbox(options: OutboxOptions) {
     retryMessage,
     /** Throws when the outbox is full. The promise resolves once the message is stored. */
     enqueueMessage: (message: OutgoingMessage): Promise<void> => {
+      // A response has a derived `clientId`, which a double press repeats.
+      if (queue.getEntries().some(({ clientId }) => clientId === message.clientId)) {
+        return flushQueue();
+      }
       if (queue.getUnsentEntries().length >= MAX_UNSENT_COUNT) {
         throw new AppError('rate_limited', `The outbox holds ${MAX_UNSENT_COUNT} entries.`, {
           reason: 'chat.outboxFull',

@@ -2,6 +2,7 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
@@ -11,9 +12,13 @@ import { i18n } from '../../locales/i18n';
 import { PALETTES } from '../../styles/theme';
 import { setPressedTarget } from '../../stores/notifications/pressedTargetStore';
 import type { LocalNotification } from '../../types/notifications';
+import type { ScheduledNotification } from '../../types/scheduledNotification';
 
 /** Expo generates it from the adaptive icon: white on transparent, as the status bar requires. */
 const ANDROID_SMALL_ICON = 'ic_launcher_foreground';
+
+// Changes to the schedule run one at a time, so that none can add a trigger after a later one ran.
+let scheduleTask: Promise<unknown> = Promise.resolve();
 
 /** Notifee parses title and body as HTML on Android, and shows them as they are on iOS. */
 function escapeText(text: string): string {
@@ -38,7 +43,7 @@ export async function requestNotificationPermission(): Promise<boolean> {
   return isAuthorized(await notifee.requestPermission());
 }
 
-export async function displayNotification(notification: LocalNotification): Promise<void> {
+async function prepareNotification(notification: LocalNotification): Promise<Notification> {
   const { id, category, title, body, target } = notification;
   // Creating an existing channel only renames it, which keeps it in the current language.
   await notifee.createChannel({
@@ -47,7 +52,7 @@ export async function displayNotification(notification: LocalNotification): Prom
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await notifee.displayNotification({
+  return {
     id,
     title: escapeText(title),
     body: escapeText(body),
@@ -59,6 +64,30 @@ export async function displayNotification(notification: LocalNotification): Prom
       pressAction: { id: 'default' },
     },
     ios: { sound: 'default', threadId: category },
+  };
+}
+
+export async function displayNotification(notification: LocalNotification): Promise<void> {
+  await notifee.displayNotification(await prepareNotification(notification));
+}
+
+function enqueueScheduleChange(applyChange: () => Promise<void>): Promise<void> {
+  const result = scheduleTask.then(applyChange);
+  scheduleTask = Promise.allSettled([result]);
+  return result;
+}
+
+/** An overdue notification is neither added nor cancelled: Android may deliver a trigger late. */
+export function replaceScheduledNotifications(notifications: ScheduledNotification[]) {
+  return enqueueScheduleChange(async () => {
+    for (const triggerId of await notifee.getTriggerNotificationIds()) {
+      if (notifications.every(({ id }) => id !== triggerId)) await cancelNotification(triggerId);
+    }
+    for (const { displayAt: timestamp, ...notification } of notifications) {
+      const content = await prepareNotification(notification);
+      if (timestamp <= Date.now()) continue;
+      await notifee.createTriggerNotification(content, { type: TriggerType.TIMESTAMP, timestamp });
+    }
   });
 }
 
@@ -66,8 +95,9 @@ export function cancelNotification(id: string): Promise<void> {
   return notifee.cancelNotification(id);
 }
 
+/** Cancels displayed and scheduled notifications. */
 export function cancelAllNotifications(): Promise<void> {
-  return notifee.cancelAllNotifications();
+  return enqueueScheduleChange(() => notifee.cancelAllNotifications());
 }
 
 function handlePress(notification: Notification | undefined): void {

@@ -1,9 +1,13 @@
 import { setPressedTarget } from '../../stores/notifications/pressedTargetStore';
 import type { LocalNotification } from '../../types/notifications';
+import type { ScheduledNotification } from '../../types/scheduledNotification';
 
 // Safari on iPhone has no Notification API in a tab.
 const isSupported = 'Notification' in globalThis;
 const notificationsById = new Map<string, Notification>();
+/** `setTimeout` fires at once when its delay overflows 32 bits. */
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+let scheduleTimers: ReturnType<typeof setTimeout>[] = [];
 
 export function hasNotificationPermission(): Promise<boolean> {
   return Promise.resolve(isSupported && Notification.permission === 'granted');
@@ -26,6 +30,17 @@ export async function displayNotification(notification: LocalNotification): Prom
   notificationsById.set(id, browserNotification);
 }
 
+/** A browser has no scheduler, so these are displayed only while the page is open. */
+export function replaceScheduledNotifications(notifications: ScheduledNotification[]) {
+  scheduleTimers.forEach((timer) => clearTimeout(timer));
+  scheduleTimers = notifications.flatMap((notification) => {
+    const delayMs = notification.displayAt - Date.now();
+    if (delayMs <= 0 || delayMs > MAX_TIMEOUT_MS) return [];
+    return setTimeout(() => void displayNotification(notification).catch(console.warn), delayMs);
+  });
+  return Promise.resolve();
+}
+
 export function cancelNotification(id: string): Promise<void> {
   notificationsById.get(id)?.close();
   notificationsById.delete(id);
@@ -33,6 +48,7 @@ export function cancelNotification(id: string): Promise<void> {
 }
 
 export async function cancelAllNotifications(): Promise<void> {
+  await replaceScheduledNotifications([]);
   await Promise.all([...notificationsById.keys()].map(cancelNotification));
 }
 

@@ -12,6 +12,7 @@ export const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.card,
     cursor: 'auto',
   },
+  card: { width: 272, maxWidth: '85%' },
   sent: { borderBottomRightRadius: 4, backgroundColor: colors.primary },
   received: {
     borderBottomLeftRadius: 4,

@@ -1,12 +1,20 @@
-import { AppError, toCalendarDate, type MessagePreview } from '@cortile/domain';
+import { AppError, toCalendarDate, type ContentPreview } from '@cortile/domain';
 import { i18n } from '../../locales/i18n';
-import type { DeliveryFailure, ThreadMessage } from '../../types/chat';
+import type { DeliveryFailure, OutgoingContent, ThreadMessage } from '../../types/chat';
 import { formatDate, formatShortDate } from '../format';
 import { getErrorMessage } from '../messages';
 
-/** A message's text, or the name of its type when it has none. */
-export function getPreviewText(message: Pick<MessagePreview, 'type'> & { text?: string }): string {
-  return message.text || i18n.t(`chat.types.${message.type}`);
+/** A message's text in the reader's language, or the name of its type when it has none. */
+export function getPreviewText({ type, text, presetId, decision }: ContentPreview): string {
+  if (presetId) return i18n.t(`chat.presets.${presetId}`);
+  if (decision) return i18n.t(`chat.meeting.decisions.${decision}`);
+  return text || i18n.t(`chat.types.${type}`);
+}
+
+/** The part of a message that its sender typed, if any. */
+export function getTypedText(content: OutgoingContent): string | null {
+  if (content.type === 'proposal') return content.place;
+  return content.type === 'text' ? content.text : null;
 }
 
 export function formatDuration(seconds: number): string {

@@ -1,13 +1,14 @@
 import { toCalendarDate, type Message } from '@cortile/domain';
 import type { OutboxEntry, ThreadMessage, ThreadRow } from '../../types/chat';
+import { addMeetingStatuses } from './meetingStatuses';
 
 type Viewer = { userId: string; otherMemberReadAt: number };
 
 function convertMessage(message: Message, viewer: Viewer): ThreadMessage {
-  const { id, senderId, createdAt } = message;
+  const { id, conversationId, senderId, createdAt } = message;
   const ownStatus = createdAt <= viewer.otherMemberReadAt ? 'seen' : 'sent';
   const status = senderId === viewer.userId ? ownStatus : 'received';
-  return { id, senderId, createdAt, content: message, status };
+  return { id, conversationId, senderId, createdAt, content: message, status };
 }
 
 function convertEntries(entries: readonly OutboxEntry[]): ThreadMessage[] {
@@ -31,10 +32,10 @@ export function buildThreadRows(
 ): ThreadRow[] {
   const storedIds = new Set(messages.map(({ id }) => id));
   let latestDay = '';
-  return [
+  return addMeetingStatuses([
     ...messages.map((message) => convertMessage(message, viewer)).reverse(),
     ...convertEntries(entries.filter(({ clientId }) => !storedIds.has(clientId))),
-  ].map((message) => {
+  ]).map((message) => {
     const day = toCalendarDate(new Date(message.createdAt));
     const startsDay = day > latestDay;
     if (startsDay) latestDay = day;

@@ -1,0 +1,4 @@
+import type { LocalNotification } from './notifications';
+
+/** `displayAt` is in epoch milliseconds. */
+export type ScheduledNotification = LocalNotification & { displayAt: number };

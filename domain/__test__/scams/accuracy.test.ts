@@ -47,7 +47,9 @@ function getFlaggedRatio(fileName, label) {
 
 // The benign paraphrases borrow the vocabulary of scams, so more are flagged than in ordinary chat.
 test.each([
-  { fileName: 'paraphrases.jsonl', minRecall: 0.93, maxFalsePositiveRate: 0.09 },
+  { fileName: 'chat-messages.jsonl', minRecall: 0.97, maxFalsePositiveRate: 0.02 },
+  { fileName: 'paraphrases.jsonl', minRecall: 0.95, maxFalsePositiveRate: 0.035 },
+  { fileName: 'variants.jsonl', minRecall: 0.95, maxFalsePositiveRate: 0.035 },
   { fileName: 'descriptions.jsonl', minRecall: 0.9, maxFalsePositiveRate: 0.05 },
 ])(
   'separates scams from benign texts in $fileName',

@@ -12,28 +12,30 @@ function measureCpuMicroseconds(fragment, length) {
   return Math.min(...samples);
 }
 
-const BASE_LENGTH = MESSAGE_TEXT_LENGTH.max / 4;
 const LENGTH_FACTOR = 40;
 // Linear growth gives a ratio of 40 and quadratic growth 1,600.
 const MAX_COST_RATIO = 400;
 const CLOCK_RESOLUTION_MICROSECONDS = 1000;
 
-test.each([
-  'a',
-  '0',
-  ' ',
-  'a.',
-  '1 ',
-  'it60 ',
-  'https://',
-  'non ',
-  'once the deposit ',
-  'send pay keys 100 euro, ',
-])('cost grows linearly on repetitions of %j', (fragment) => {
-  const baseCost = measureCpuMicroseconds(fragment, BASE_LENGTH);
-  const scaledCost = measureCpuMicroseconds(fragment, BASE_LENGTH * LENGTH_FACTOR);
+// Phrase matching costs far more per character than tokenizing, so it is measured on shorter texts.
+describe.each([
+  {
+    stage: 'tokenizing',
+    baseLength: MESSAGE_TEXT_LENGTH.max / 4,
+    fragments: ['a', '0', ' ', 'a.', '1 ', 'it60 ', 'https://'],
+  },
+  {
+    stage: 'phrase matching',
+    baseLength: MESSAGE_TEXT_LENGTH.max / 16,
+    fragments: ['non ', 'once the deposit ', 'send pay keys 100 euro, '],
+  },
+])('$stage', ({ baseLength, fragments }) => {
+  test.each(fragments)('cost grows linearly on repetitions of %j', (fragment) => {
+    const baseCost = measureCpuMicroseconds(fragment, baseLength);
+    const scaledCost = measureCpuMicroseconds(fragment, baseLength * LENGTH_FACTOR);
 
-  expect(scaledCost / Math.max(baseCost, CLOCK_RESOLUTION_MICROSECONDS)).toBeLessThan(
-    MAX_COST_RATIO,
-  );
+    expect(scaledCost / Math.max(baseCost, CLOCK_RESOLUTION_MICROSECONDS)).toBeLessThan(
+      MAX_COST_RATIO,
+    );
+  });
 });

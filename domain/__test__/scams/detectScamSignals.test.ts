@@ -20,6 +20,17 @@ describe('context', () => {
       'Fammi una ricarica Postepay',
       'Fammi una ricarica Postepay quando ci vediamo',
     ],
+    [
+      'payment of the whole amount at signing',
+      'Send 200 to hold the room, the rest at signing',
+      'Send 200 to hold the room at signing',
+    ],
+    [
+      'a code that the reader enters',
+      'Ti arriva un codice via sms, me lo mandi',
+      'Ti arriva un codice via sms, lo inserisci tu',
+    ],
+    ['a code that is not secret', 'Mandami il codice via sms', 'Mandami il codice fiscale via sms'],
     ['a warning', 'Deposit before viewing', 'Deposit before viewing is a scam'],
     ['reported speech', 'Pay in gift cards', 'He asked me to pay in gift cards'],
     [

@@ -4,11 +4,11 @@ const URL_HOST = /^[("<]?(https?:\/\/)?([a-z0-9.-]{1,253}\.[a-z]{2,24})(\/)?/;
 const HOST_SUFFIX = /\.(?:com|it|net|org|eu|info|xyz|top|site|online|shop|app|link|example)$/;
 
 const BOOKING_BRAND =
-  /airbnb|booking|tripadvisor|vrbo|spotahome|uniplaces|housinganywhere|idealista|immobiliare/;
+  /air-?bnb|b[o0]{2}king|tripadvisor|vrbo|spotahome|uniplaces|housinganywhere|idealista|immobiliare/;
 const PAYMENT_BRAND =
-  /subito|vinted|ebay|wallapop|paypal|poste|inpost|dhl|fedex|brt|gls|nexi|cortile/;
+  /subito|vinted|ebay|wallapop|paypal|poste|inpost|dhl|fedex|brt|gls|tnt|dpd|nexi|satispay|revolut|cortile/;
 const CHECKOUT_WORD =
-  /pay|paga|checkout|secur|sicur|verif|conf[ei]rm|claim|ricev|prenot|reserv|order|ordin/;
+  /pay|paga|checkout|secur|sicur|verif|conf[ei]rm|claim|ricev|prenot|reserv|order|ordin|deposit|caparr|incass|sblocc|rimbors|refund|login|escrow/;
 
 /** True when `host` names a brand that is not its registered name, as in "airbnb-rooms.example". */
 function imitatesBrand(host: string, brandPattern: RegExp): boolean {

@@ -1,7 +1,7 @@
 import { createPhraseFinder, type Concept, type PhraseFinder } from './phrases';
 import type { Token } from './tokenize';
 
-/** An occurrence of a concept that is not negated. */
+/** An occurrence of a concept that is neither negated nor overridden. */
 export interface Mention {
   sentenceIndex: number;
   /** True inside a question that requests no action: "do I pay?", but not "can you pay?". */
@@ -13,14 +13,37 @@ export type MentionFinder = (concept: Concept) => Mention[];
 /** Bounds a negation in text without punctuation, where a clause has no detectable end. */
 const MAX_NEGATED_TOKENS = 8;
 
-/** Maps the index of each token inside a `closedNegation` to the end of that phrase. */
-function findClosedEnds(findPhrases: PhraseFinder): Map<number, number> {
-  const closedEnds = new Map<number, number>();
-  for (const [start, ends] of findPhrases('closedNegation')) {
+/**
+ * A concept is not mentioned inside a phrase of its overriding concepts, where its words have
+ * another sense: "pay" is no request in "I can pay", and "scam" no warning in "not a scam".
+ */
+const OVERRIDING_CONCEPTS: Partial<Record<Concept, readonly Concept[]>> = {
+  afterViewing: ['deferredBalance', 'identityProof', 'remoteDeal'],
+  beforeViewing: ['afterViewing', 'seekerVoice', 'viewingOffer'],
+  code: ['publicCode'],
+  inPerson: ['deferredBalance', 'noViewing', 'secrecy'],
+  institution: ['identityProof', 'ownerStory', 'prize'],
+  noViewing: ['seekerVoice'],
+  paymentRequest: ['payerVoice'],
+  prepayment: ['afterViewing'],
+  routinePayment: ['viewingFee'],
+  scamWarning: ['fraudPretext', 'ignoredWarning', 'staffClaim'],
+  sendRequest: ['ownTransmission'],
+  smallTalk: ['competition'],
+  viewingOffer: ['noViewing', 'viewingFee'],
+};
+
+/** Maps the index of each token inside a phrase of `concepts` to the end of that phrase. */
+function findPhraseEnds(
+  concepts: readonly Concept[],
+  findPhrases: PhraseFinder,
+): Map<number, number> {
+  const phraseEnds = new Map<number, number>();
+  for (const [start, ends] of concepts.flatMap((concept) => [...findPhrases(concept)])) {
     const end = Math.max(...ends);
-    for (let index = start; index < end; index++) closedEnds.set(index, end);
+    for (let index = start; index < end; index++) phraseEnds.set(index, end);
   }
-  return closedEnds;
+  return phraseEnds;
 }
 
 /**
@@ -32,7 +55,7 @@ function findNegatedIndexes(tokens: readonly Token[], findPhrases: PhraseFinder)
   let closedEnds: Map<number, number> | undefined;
 
   for (const start of findPhrases('negation').keys()) {
-    closedEnds ??= findClosedEnds(findPhrases);
+    closedEnds ??= findPhraseEnds(['closedNegation'], findPhrases);
     const scope = findPhrases('listNegation').has(start) ? 'sentenceIndex' : 'clauseIndex';
     const end = closedEnds.get(start) ?? start + 1 + MAX_NEGATED_TOKENS;
     for (let index = start + 1; index < end; index++) {
@@ -52,13 +75,20 @@ export function createMentionFinder(tokens: readonly Token[]): MentionFinder {
     findStarts('politeRequest').map((start) => tokens[start]?.sentenceIndex),
   );
 
-  const mentionsByConcept: Partial<Record<Concept, Mention[]>> = {};
-  return (concept) =>
-    (mentionsByConcept[concept] ??= findStarts(concept)
-      .filter((start) => !negatedIndexes.has(start))
+  function searchMentions(concept: Concept): Mention[] {
+    const starts = findStarts(concept).filter((start) => !negatedIndexes.has(start));
+    if (starts.length === 0) return [];
+
+    const overridingEnds = findPhraseEnds(OVERRIDING_CONCEPTS[concept] ?? [], findPhrases);
+    return starts
+      .filter((start) => !overridingEnds.has(start))
       .flatMap((start) => tokens[start] ?? [])
       .map(({ sentenceIndex, isQuestion }) => ({
         sentenceIndex,
         isInquiry: isQuestion && !requestSentences.has(sentenceIndex),
-      })));
+      }));
+  }
+
+  const mentionsByConcept: Partial<Record<Concept, Mention[]>> = {};
+  return (concept) => (mentionsByConcept[concept] ??= searchMentions(concept));
 }

@@ -16,6 +16,10 @@ const ABBREVIATIONS = `
   arent=are not, wasnt=was not, hasnt=has not, havent=have not, wouldnt=would not,
   shouldnt=should not, couldnt=could not, pic=photo, pics=photos, picture=photo, pictures=photos,
   msg=sms, txt=text, acc=account, acct=account, apt=apartment, ppl=people, tmrw=tomorrow,
+  tmr=tomorrow, n=and, bc=because, cuz=because, coz=because, thru=through, sry=sorry, rn=now,
+  gimme=give me, lemme=let me, wanna=want to, gonna=going to, gotta=have to, lmk=let me know,
+  xfer=transfer, depo=deposit, ull=you will, youd=you would, thx=thanks, smth=something, urs=yours,
+  mex=sms, mess=sms, pe=per, na=una, er=il, qst=questo, anke=anche, qlcn=qualcuno, nnt=niente,
   nn=non, x=per, xo=pero, xke=perche, xche=perche, ke=che, cn=con, sn=sono, dv=dove, qnd=quando,
   cmq=comunque, tt=tutto, sl=solo, cod=codice, nr=numero, num=numero, pp=postepay,
   eur=euro, euros=euro, euri=euro, usd=euro, gbp=euro, dollars=euro, pounds=euro`;

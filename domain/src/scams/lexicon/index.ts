@@ -8,9 +8,12 @@
  *   !if|when   not followed by these   ...       up to four words, none a negation
  *   #          a number                #0        a multiple of 10
  */
+export * from './absence';
 export * from './accounts';
 export * from './benignContexts';
+export * from './everydayLife';
 export * from './grammar';
+export * from './identity';
 export * from './payment';
 export * from './paymentMethods';
 export * from './pressure';

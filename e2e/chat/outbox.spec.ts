@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@cortile/domain';
+import { buildPostDocument } from '../../dev/seed/builders/post';
 import { fetchLatestCode, getCodeField, requestCode } from '../support/auth';
 import {
   attachFiles,
@@ -9,7 +10,7 @@ import {
   openThread,
   sendText,
 } from '../support/chat';
-import { createStudent, expect, test } from '../support/fixtures';
+import { createStudent, db, expect, test } from '../support/fixtures';
 import { createPhotoFile, expectLoadedImage } from '../support/media';
 import {
   confirmDialog,
@@ -17,6 +18,7 @@ import {
   getField,
   getText,
   openTab,
+  restartOffline,
   waitUntilStored,
 } from '../support/page';
 
@@ -63,11 +65,17 @@ test('messages queued under a slow clock are delivered in order after a restart'
     .toEqual(['Ciao', '1', '2', '3', 800 / 600, 900 / 600]);
 });
 
-test('sign-out warns of unsent messages, and the next account gets none of them', async ({
+test('sign-out warns of unsent messages, and the next account inherits nothing', async ({
   openStudent,
 }) => {
-  const { page, ...anna } = await openStudent('Anna');
-  const bruno = await createStudent('Bruno');
+  const { page, ...anna } = await openStudent('Anna', { verified: true });
+  const bruno = await createStudent('Bruno', { verified: true, universityId: 'roma-tre' });
+  await db
+    .collection('posts')
+    .add(buildPostDocument(anna.id, { kind: 'hub', text: 'Private post' }));
+  await openTab(page, 'Hub');
+  await expect(getText(page, 'Private post')).toBeVisible();
+  await waitUntilStored(page, 'Private post');
   const conversationId = await createThread(anna, bruno, [[anna.id, 'Ciao']]);
   await openThread(page, 'Bruno');
   await disconnect(page);
@@ -76,6 +84,8 @@ test('sign-out warns of unsent messages, and the next account gets none of them'
   await getButton(page, 'Back').click();
   await expect(page.getByRole('link', { name: /You: Private message.*Sending…/ })).toBeVisible();
 
+  // Feed has not loaded yet, so its queries stay pending until the device reconnects.
+  await openTab(page, 'Feed');
   await openTab(page, 'Profile');
   await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
@@ -92,6 +102,14 @@ test('sign-out warns of unsent messages, and the next account gets none of them'
   await expect(getMessage(page, 'Hello')).toContainText('Sent');
   await expect.poll(() => listMessageTexts(page)).toEqual(['Ciao', 'Hello']);
   expect(await fetchMessages(conversationId)).toHaveLength(2);
+  await disconnect(page);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Hub');
+  await expect(page.getByRole('tab', { name: 'Hub', selected: true })).toBeVisible();
+  await expect(page.getByText('Private')).toHaveCount(0);
+  await restartOffline(page, '/hub');
+  await expect(getText(page, 'Offline')).toBeVisible();
+  await expect(page.getByText('Private')).toHaveCount(0);
   const storage = await page.evaluate(() => JSON.stringify({ ...localStorage }));
   expect(storage).not.toContain('Private');
   expect(storage).not.toContain(`account/${anna.id}`);

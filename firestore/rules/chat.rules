@@ -80,6 +80,7 @@ match /conversations/{conversationId} {
 
     allow read: if isActive() && request.auth.uid in getMemberIds();
     allow create: if isActive() && request.auth.uid in getMemberIds()
-      && canReachRecipient() && isValidMessage(request.resource.data);
+      && isWithinRateLimit('messages') && canReachRecipient()
+      && isValidMessage(request.resource.data);
   }
 }

@@ -15,6 +15,11 @@ function hasBlockWith(userId) {
   return userId in getCaller().blockedIds || userId in getCaller().blockedByIds;
 }
 
+// A trigger counts each kind of write, and sets this field when a window is full.
+function isWithinRateLimit(name) {
+  return getCaller().get(['rateLimitedUntil', name], 0) <= request.time.toMillis();
+}
+
 function hasExactKeys(data, keys) {
   return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
 }

@@ -64,7 +64,8 @@ match /posts/{postId} {
   allow get: if resource == null ? isActive() : canGetPost(resource.data);
   // The query's bound on expiresAt comes from the client's clock, hence the tolerance.
   allow list: if canListPost(resource.data, request.time - duration.value(5, 'm'));
-  allow create: if isActive() && isClientId(postId) && isValidNewPost(request.resource.data);
+  allow create: if isActive() && isWithinRateLimit('posts') && isClientId(postId)
+    && isValidNewPost(request.resource.data);
   allow update: if isActive() && isSelf(resource.data.authorId) && (isDeletion()
     || (resource.data.status == 'visible' && changesOnly(['text', 'photos'])
       && hasValidContent(request.resource.data)));
@@ -97,7 +98,7 @@ match /posts/{postId} {
     allow get: if canGetPost(getPost()) && (resource == null
       || (hasReadableStatus(resource.data) && !hasBlockWith(resource.data.authorId)));
     allow list: if canGetPost(getPost()) && hasReadableStatus(resource.data);
-    allow create: if canRespondToPost() && isClientId(commentId)
+    allow create: if canRespondToPost() && isWithinRateLimit('comments') && isClientId(commentId)
       && isValidComment(request.resource.data);
     allow update: if isActive() && isSelf(resource.data.authorId) && isDeletion();
   }

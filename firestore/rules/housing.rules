@@ -54,7 +54,7 @@ match /housingListings/{listingId} {
     || (resource.data.status in ['active', 'taken'] && !hasBlockWith(resource.data.ownerId)));
   allow list: if isActive() && (resource.data.status == 'active' || isOwnListing());
 
-  allow create: if isActive() && isClientId(listingId)
+  allow create: if isActive() && isWithinRateLimit('listings') && isClientId(listingId)
     && request.resource.data.keys().hasAll(getRequiredKeys())
     && request.resource.data.keys().hasOnly(getEditableKeys().concat(['ownerId', 'createdAt']))
     && isSelf(request.resource.data.ownerId)

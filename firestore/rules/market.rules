@@ -40,7 +40,7 @@ match /marketItems/{itemId} {
       && !hasBlockWith(resource.data.ownerId)));
   allow list: if isActive() && (resource.data.status in ['available', 'reserved'] || isOwnItem());
 
-  allow create: if isActive() && isClientId(itemId)
+  allow create: if isActive() && isWithinRateLimit('items') && isClientId(itemId)
     && hasExactKeys(request.resource.data,
       getEditableKeys().concat(['ownerId', 'status', 'reservedForId', 'createdAt']))
     && isSelf(request.resource.data.ownerId)
@@ -75,7 +75,7 @@ match /marketItems/{itemId} {
         && offer.itemId == itemId && offer.buyerId == buyerId && offer.sellerId == item.ownerId
         && offer.status == 'pending' && offer.createdAt == request.time
         && item.status == 'available' && item.ownerId != buyerId && !hasBlockWith(item.ownerId)
-        && hasValidTerms(offer, item);
+        && isWithinRateLimit('offers') && hasValidTerms(offer, item);
     }
 
     // A pending offer expires after 7 days, whether or not the daily job has purged it.

@@ -82,7 +82,7 @@ match /reports/{reportId} {
   // Tested on the id, so that the result for a missing report reveals nothing about other users.
   allow get: if isActive() && isSelf(reportId.split('_')[0]);
   allow read: if canReview();
-  allow create: if isActive() && isValidReport(request.resource.data);
+  allow create: if isActive() && isWithinRateLimit('reports') && isValidReport(request.resource.data);
 }
 
 match /moderationCases/{caseId} {

@@ -4,6 +4,8 @@ import type { PresetId } from './presets';
 
 const PREVIEW_LENGTH = 120;
 
+/** This many messages of the maximum length take a fifth of AsyncStorage's 6 MB on Android. */
+export const MAX_UNSENT_COUNT = 100;
 export const MESSAGE_TEXT_LENGTH = { min: 1, max: 4000 } as const;
 export const MAX_VIDEO_DURATION_SEC = 60;
 export const MAX_VOICE_DURATION_SEC = 120;

@@ -21,6 +21,7 @@ export type ErrorCode = (typeof ERROR_CODES)[number];
 export type ErrorDetails = {
   /** Narrows `code` to a cause that one feature defines and translates. */
   reason?: string;
+  maxCount?: number;
   remainingAttempts?: number;
   retryAfterSeconds?: number;
 };

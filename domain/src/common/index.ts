@@ -3,6 +3,7 @@ export * from './contract';
 export * from './duration';
 export * from './errors';
 export * from './money';
+export * from './priceRange';
 export * from './rateLimits';
 export * from './records';
 export * from './schemas';

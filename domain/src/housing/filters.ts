@@ -1,11 +1,12 @@
 import * as v from 'valibot';
-import { calendarDateSchema, type City } from '../common';
 import {
+  calendarDateSchema,
+  type City,
   hasPriceRange,
   PRICE_RANGE_ENTRIES,
   requireOrderedPrices,
   toPriceRangeFormValues,
-} from '../common/priceRange';
+} from '../common';
 import { LISTING_TYPES } from './listing';
 
 /** Firestore's limit on the values of an `in` filter. */

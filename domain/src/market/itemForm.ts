@@ -7,8 +7,8 @@ import {
   encodeIssue,
   REQUIRED_ISSUE,
   type City,
+  toAmountInput,
 } from '../common';
-import { toAmountInput } from '../common/priceRange';
 import { createPhotosInputSchema, toDraftPhotos } from '../media';
 import { isValidIsbn, normalizeIsbn } from './isbn';
 import { ITEM_CATEGORIES, ITEM_CONDITIONS, ITEM_LIMITS, type ItemContent } from './item';

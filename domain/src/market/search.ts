@@ -1,12 +1,15 @@
 import * as v from 'valibot';
-import { buildSearchTokens, matchesSearchQuery, selectSearchToken, type City } from '../common';
 import {
+  buildSearchTokens,
+  matchesSearchQuery,
+  selectSearchToken,
+  type City,
   hasPriceRange,
   PRICE_RANGE_ENTRIES,
   requireOrderedPrices,
   toPriceRangeFormValues,
   type PriceRange,
-} from '../common/priceRange';
+} from '../common';
 import { compactIsbns } from './isbn';
 import { ITEM_LIMITS, type ItemCategory, type ItemContent } from './item';
 

@@ -1,4 +1,4 @@
-import type { City, Locale } from '../common';
+import { createRateLimitError, type City, type Locale, type RateLimitName } from '../common';
 import type { Suspension } from '../moderation';
 import type { NotificationPreferences } from '../notifications';
 
@@ -21,6 +21,8 @@ export type User = NotificationPreferences & {
   suspension?: Suspension;
   /** True while moderation keeps the name and avatar out of the profile. */
   isProfileHidden?: boolean;
+  /** Epoch milliseconds until which the rules refuse each kind of write. */
+  rateLimitedUntil?: Partial<Record<RateLimitName, number>>;
   blockedIds: string[];
   blockedByIds: string[];
   locale: Locale;
@@ -47,4 +49,9 @@ export function hasBlockWith(
   otherUserId: string,
 ): boolean {
   return user.blockedIds.includes(otherUserId) || user.blockedByIds.includes(otherUserId);
+}
+
+export function assertWithinRateLimit(user: User, name: RateLimitName, now: number): void {
+  const remainingMs = (user.rateLimitedUntil?.[name] ?? 0) - now;
+  if (remainingMs > 0) throw createRateLimitError(name, remainingMs);
 }

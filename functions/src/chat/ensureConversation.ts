@@ -1,7 +1,7 @@
 import { buildConversationId, type Conversation, type ConversationIdentity } from '@cortile/domain';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
-type NewConversation = ConversationIdentity & Pick<Conversation, 'context' | 'visibleToIds'>;
+export type NewConversation = ConversationIdentity & Pick<Conversation, 'context' | 'visibleToIds'>;
 
 /** Creates the conversation, or refreshes its context and adds `visibleToIds`. Returns its id. */
 export async function ensureConversation(

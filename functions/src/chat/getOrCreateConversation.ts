@@ -1,11 +1,13 @@
-import { AppError, hasBlockWith } from '@cortile/domain';
+import { AppError, buildConversationId, hasBlockWith } from '@cortile/domain';
 import { defineCallable } from '../common/defineCallable';
+import { consumeRateLimit } from '../common/rateLimit';
 import { fetchConversationTarget } from './conversationTarget';
-import { ensureConversation } from './ensureConversation';
+import { ensureConversation, type NewConversation } from './ensureConversation';
 
 export const getOrCreateConversation = defineCallable(
   'getOrCreateConversation',
-  async ({ db }, input, caller) => {
+  async (services, input, caller) => {
+    const { db } = services;
     const { recipientId, ...target } = await fetchConversationTarget(db, input);
     if (recipientId === caller.id) {
       throw new AppError('invalid_input', 'The recipient is the caller.');
@@ -16,12 +18,15 @@ export const getOrCreateConversation = defineCallable(
     if ((await db.doc(`users/${recipientId}`).get()).get('status') !== 'active') {
       throw new AppError('not_found', `Recipient ${recipientId} is not active.`);
     }
-    const conversationId = await ensureConversation(db, {
+    const conversation: NewConversation = {
       ...target,
       contextType: input.contextType,
       memberIds: [caller.id, recipientId],
       visibleToIds: [caller.id],
-    });
-    return { conversationId };
+    };
+    if (!(await db.doc(`conversations/${buildConversationId(conversation)}`).get()).exists) {
+      await consumeRateLimit(services, 'conversations', caller.id);
+    }
+    return { conversationId: await ensureConversation(db, conversation) };
   },
 );

@@ -1,4 +1,4 @@
-import { AppError, RATE_LIMITS, SECOND_MS, toRecordOrNull } from '@cortile/domain';
+import { createRateLimitError, RATE_LIMITS, toRecordOrNull } from '@cortile/domain';
 import type { ErrorCode, RateLimitName } from '@cortile/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { computeHmac } from './hmac';
@@ -20,11 +20,7 @@ export async function consumeRateLimit(
     const stored = toRecordOrNull<RateLimitWindow>(await transaction.get(reference));
     const { count, expiresAt } =
       stored && stored.expiresAt > now ? stored : { count: 0, expiresAt: now + windowMs };
-    if (count >= maxCount) {
-      throw new AppError(errorCode, `Rate limit ${name} reached maxCount ${maxCount}.`, {
-        retryAfterSeconds: Math.ceil((expiresAt - now) / SECOND_MS),
-      });
-    }
+    if (count >= maxCount) throw createRateLimitError(name, expiresAt - now, errorCode);
     transaction.set(reference, { count: count + 1, expiresAt: Timestamp.fromMillis(expiresAt) });
   });
 }

@@ -1,5 +1,6 @@
 import { toRecordOrNull, type Like, type Post, type PostComment } from '@cortile/domain';
 import { defineWriteTrigger } from '../common/defineTrigger';
+import { deleteIfOverLimit } from '../common/writeLimit';
 import type { Services } from '../common/services';
 import { syncPhotoRecord } from '../media/recordMedia';
 import { createNotification } from '../notifications/createNotification';
@@ -19,7 +20,13 @@ async function notifyPostAuthor(services: Services, comment: PostComment): Promi
   });
 }
 
-export const onPostWritten = defineWriteTrigger<Post>('posts/{postId}', syncPhotoRecord);
+export const onPostWritten = defineWriteTrigger<Post>(
+  'posts/{postId}',
+  async (services, change) => {
+    await deleteIfOverLimit(services, 'posts', change);
+    await syncPhotoRecord(services, change);
+  },
+);
 
 export const onLikeWritten = defineWriteTrigger<Like>(
   'posts/{postId}/likes/{userId}',
@@ -30,7 +37,9 @@ export const onLikeWritten = defineWriteTrigger<Like>(
 
 export const onCommentWritten = defineWriteTrigger<PostComment>(
   'posts/{postId}/comments/{commentId}',
-  async (services, { reference, before, after }) => {
+  async (services, change) => {
+    if (await deleteIfOverLimit(services, 'comments', change)) return;
+    const { reference, before, after } = change;
     if (reference.parent.parent) await syncCommentCount(reference.parent.parent);
     if (after?.status === 'deleted') await reference.delete();
     else if (after && !before) await notifyPostAuthor(services, after);

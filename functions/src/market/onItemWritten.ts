@@ -1,5 +1,6 @@
 import { getUnhiddenItemStatus, type MarketItem } from '@cortile/domain';
 import { defineWriteTrigger } from '../common/defineTrigger';
+import { deleteIfOverLimit } from '../common/writeLimit';
 import { syncPhotoRecord } from '../media/recordMedia';
 import { createNotification } from '../notifications/createNotification';
 
@@ -18,6 +19,7 @@ export const onItemWritten = defineWriteTrigger<MarketItem>(
         subject: after.title,
       });
     }
+    await deleteIfOverLimit(services, 'items', change);
     await syncPhotoRecord(services, change);
   },
 );

@@ -1,6 +1,8 @@
-import { getUnhiddenItemStatus } from '@cortile/domain';
+import { getUnhiddenItemStatus, toRecordOrNull } from '@cortile/domain';
 import type { MarketItem, NotificationKind, Offer } from '@cortile/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { defineWriteTrigger } from '../common/defineTrigger';
+import { countDirectWrite } from '../common/writeLimit';
 import type { Services } from '../common/services';
 import { createNotification } from '../notifications/createNotification';
 import { readMarketState, writeTransition } from './marketState';
@@ -29,11 +31,23 @@ function declineLateOffer(services: Services, offer: Offer): Promise<MarketItem 
   });
 }
 
+function deletePendingOffer(reference: DocumentReference, createdAt: number): Promise<void> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const offer = toRecordOrNull<Offer>(await transaction.get(reference));
+    if (offer?.status === 'pending' && offer.createdAt === createdAt) transaction.delete(reference);
+  });
+}
+
 export const onOfferWritten = defineWriteTrigger<Offer>(
   'marketItems/{itemId}/offers/{buyerId}',
-  async (services, { before, after }) => {
+  async (services, { reference, before, after }) => {
     const kind = after && getNotificationKind(before, after);
     if (!after || !kind) return;
+    const write = { userId: after.buyerId, reference, createdAt: after.createdAt };
+    if (kind === 'offerReceived' && (await countDirectWrite(services, 'offers', write)) > 0) {
+      await deletePendingOffer(reference, after.createdAt);
+      return;
+    }
     const item = await declineLateOffer(services, after);
     if (!item) return;
     const { buyerId, sellerId, status, createdAt } = after;

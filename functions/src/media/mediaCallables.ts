@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
 } from '@cortile/domain';
 import { defineAccountCallable, defineCallable } from '../common/defineCallable';
+import { consumeRateLimit } from '../common/rateLimit';
 import { assertInAudience, assertMediaOwner, requireMediaKey } from './mediaAccess';
 import { isUploadUnused, registerUpload, removeUploads } from './uploads';
 
@@ -23,6 +24,7 @@ export const createMediaUpload = defineAccountCallable(
     }
     assertMediaOwner(media, caller.id);
     await assertInAudience(services, media, caller.user);
+    await consumeRateLimit(services, 'uploads', caller.id);
     await registerUpload(services, key, caller.id);
     return services.objectStore.signUpload(key, {
       contentType,

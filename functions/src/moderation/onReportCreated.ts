@@ -8,6 +8,7 @@ import {
 } from '@cortile/domain';
 import type { ModerationCase, Report } from '@cortile/domain';
 import { defineCreateTrigger } from '../common/defineTrigger';
+import { countDirectWrite } from '../common/writeLimit';
 import type { Services } from '../common/services';
 import { buildOpenReportQuery, getCaseReference } from './cases';
 import { computeEmailHmac } from './emailBans';
@@ -85,4 +86,11 @@ export async function addReportToCase(
   });
 }
 
-export const onReportCreated = defineCreateTrigger<Report>('reports/{reportId}', addReportToCase);
+export const onReportCreated = defineCreateTrigger<Report>(
+  'reports/{reportId}',
+  async (services, report, reference) => {
+    const write = { userId: report.reporterId, reference, createdAt: report.createdAt };
+    if ((await countDirectWrite(services, 'reports', write)) > 0) await reference.delete();
+    else await addReportToCase(services, report);
+  },
+);

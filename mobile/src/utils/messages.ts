@@ -18,7 +18,9 @@ export function getErrorMessage(error: unknown): string {
   }
   const delay = details.retryAfterSeconds && formatDelay(details.retryAfterSeconds);
   const message = delay ? i18n.t('errors.retryAfter', { delay }) : i18n.t(`errors.${code}`);
-  return details.reason ? i18n.t(details.reason, { defaultValue: message, delay }) : message;
+  return details.reason
+    ? i18n.t(details.reason, { defaultValue: message, delay, max: details.maxCount })
+    : message;
 }
 
 /** Translates a schema's issue. */

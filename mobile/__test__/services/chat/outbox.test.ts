@@ -1,10 +1,6 @@
-import { AppError } from '@cortile/domain';
+import { AppError, MAX_UNSENT_COUNT } from '@cortile/domain';
 import { writeMessage } from '../../../src/services/chat/messageService';
-import {
-  getBackoffDelayMs,
-  MAX_ATTEMPT_COUNT,
-  MAX_UNSENT_COUNT,
-} from '../../../src/services/chat/outbox';
+import { getBackoffDelayMs, MAX_ATTEMPT_COUNT } from '../../../src/services/chat/outbox';
 import {
   buildPhoto,
   buildText,

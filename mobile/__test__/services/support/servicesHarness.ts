@@ -32,16 +32,5 @@ export function setUpServices() {
       setDependencies({ ...dependencies, firebase: { app, firestore } });
       return firestore;
     },
-    /** Writes `count` documents; `buildEntry(index)` returns `[path, data]`. */
-    async seedBulk(count, buildEntry) {
-      for (let start = 0; start < count; start += 500) {
-        const batch = backend.db.batch();
-        for (let index = start; index < Math.min(count, start + 500); index++) {
-          const [path, data] = buildEntry(index);
-          batch.set(backend.db.doc(path), data);
-        }
-        await batch.commit();
-      }
-    },
   };
 }

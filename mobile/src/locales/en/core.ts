@@ -92,6 +92,18 @@ export const core = {
     wrongWithAttempts_one: 'That code is wrong. {{count}} attempt left.',
     wrongWithAttempts_other: 'That code is wrong. {{count}} attempts left.',
   },
+  rateLimits: {
+    uploads: 'You’ve uploaded a lot today. Try again in {{delay}}.',
+    listings: 'You can post {{max}} places a day. Try again in {{delay}}.',
+    items: 'You can list {{max}} items a day. Try again in {{delay}}.',
+    posts: 'You can share {{max}} posts a day. Try again in {{delay}}.',
+    boards: 'You can add {{max}} boards a day. Try again in {{delay}}.',
+    comments: 'You can write {{max}} comments an hour. Try again in {{delay}}.',
+    offers: 'You can make {{max}} offers a day. Try again in {{delay}}.',
+    conversations: 'You can start {{max}} chats a day. Try again in {{delay}}.',
+    messages: 'You can send {{max}} messages an hour. Try again in {{delay}}.',
+    reports: 'You can send {{max}} reports a day. Try again in {{delay}}.',
+  },
   validation: {
     amountFormat: 'That isn’t an amount. Write it like 450 or 12.50.',
     amountRange: 'Enter an amount from €{{min, number}} to €{{max, number}}.',

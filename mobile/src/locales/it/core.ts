@@ -94,6 +94,18 @@ export const core: typeof english = {
     wrongWithAttempts_one: 'Il codice è sbagliato. Resta {{count}} tentativo.',
     wrongWithAttempts_other: 'Il codice è sbagliato. Restano {{count}} tentativi.',
   },
+  rateLimits: {
+    uploads: 'Oggi hai caricato molti file. Riprova tra {{delay}}.',
+    listings: 'Puoi pubblicare {{max}} alloggi al giorno. Riprova tra {{delay}}.',
+    items: 'Puoi pubblicare {{max}} oggetti al giorno. Riprova tra {{delay}}.',
+    posts: 'Puoi pubblicare {{max}} post al giorno. Riprova tra {{delay}}.',
+    boards: 'Puoi aggiungere {{max}} bacheche al giorno. Riprova tra {{delay}}.',
+    comments: 'Puoi scrivere {{max}} commenti all’ora. Riprova tra {{delay}}.',
+    offers: 'Puoi fare {{max}} offerte al giorno. Riprova tra {{delay}}.',
+    conversations: 'Puoi iniziare {{max}} chat al giorno. Riprova tra {{delay}}.',
+    messages: 'Puoi inviare {{max}} messaggi all’ora. Riprova tra {{delay}}.',
+    reports: 'Puoi inviare {{max}} segnalazioni al giorno. Riprova tra {{delay}}.',
+  },
   validation: {
     amountFormat: 'Non è un importo. Scrivilo come 450 o 12,50.',
     amountRange: 'Inserisci un importo da {{min, number}} € a {{max, number}} €.',

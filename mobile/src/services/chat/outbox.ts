@@ -1,11 +1,9 @@
-import { AppError, SECOND_MS } from '@cortile/domain';
+import { AppError, MAX_UNSENT_COUNT, SECOND_MS } from '@cortile/domain';
 import type { ErrorCode, MessageContent, MessageEnvelope, ProgressListener } from '@cortile/domain';
 import type { LocalFile, OutboxEntry, OutgoingMessage } from '../../types/chat';
 import { toAppError } from '../../utils/toAppError';
 import { createOutboxQueue, type OutboxStorage } from './outboxQueue';
 
-/** This many messages of the maximum length take a fifth of AsyncStorage's 6 MB on Android. */
-export const MAX_UNSENT_COUNT = 100;
 export const MAX_ATTEMPT_COUNT = 4;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const PERMANENT_CODES: ErrorCode[] = ['invalid_input', 'not_allowed', 'unreadable_file'];

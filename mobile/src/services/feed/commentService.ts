@@ -3,9 +3,9 @@ import { limit, query, serverTimestamp, where } from 'firebase/firestore';
 import {
   getCollectionReference,
   getDocumentReference,
-  runWrite,
   updateDocument,
 } from '../firebase/firestore';
+import { runLimitedWrite } from '../firebase/limitedWrite';
 import { observeRecords } from '../firebase/queries';
 import { NEWEST_FIRST } from './postQueries';
 
@@ -19,7 +19,8 @@ export function observeLatestComments(postId: string, maxCount: number) {
 /** Repeating it with the same `id` adds nothing. */
 export function createComment({ id, ...fields }: Omit<PostComment, 'status' | 'createdAt'>) {
   const reference = getDocumentReference('posts', fields.postId, 'comments', id);
-  return runWrite(async (transaction) => {
+  const writer = { limitName: 'comments', userId: fields.authorId } as const;
+  return runLimitedWrite(writer, async (transaction) => {
     if ((await transaction.get(reference)).exists()) return;
     transaction.set(reference, { ...fields, status: 'visible', createdAt: serverTimestamp() });
   });

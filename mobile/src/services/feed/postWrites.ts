@@ -1,7 +1,8 @@
 import { toNewPostFields, type PostContent } from '@cortile/domain';
 import { serverTimestamp } from 'firebase/firestore';
 import { callFunction } from '../firebase/callFunction';
-import { getDocumentReference, runWrite, updateDocument } from '../firebase/firestore';
+import { getDocumentReference, updateDocument } from '../firebase/firestore';
+import { runLimitedWrite } from '../firebase/limitedWrite';
 
 /** Creates or updates, so repeating a save whose acknowledgement was lost makes no duplicate. */
 export async function savePost(postId: string, authorId: string, content: PostContent) {
@@ -11,7 +12,8 @@ export async function savePost(postId: string, authorId: string, content: PostCo
     return;
   }
   const reference = getDocumentReference('posts', postId);
-  await runWrite(async (transaction) =>
+  const writer = { limitName: 'posts', userId: authorId } as const;
+  await runLimitedWrite(writer, async (transaction) =>
     (await transaction.get(reference)).exists()
       ? transaction.update(reference, { text, photos })
       : transaction.set(reference, {

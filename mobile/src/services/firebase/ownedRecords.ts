@@ -1,6 +1,7 @@
 import { orderBy, query, serverTimestamp, where } from 'firebase/firestore';
 import type { DocumentData, DocumentReference } from 'firebase/firestore';
-import { getCollectionReference, runWrite } from './firestore';
+import { getCollectionReference } from './firestore';
+import { runLimitedWrite } from './limitedWrite';
 
 /** One owner's records in `collectionPath`, newest first. */
 export function buildOwnerQuery(
@@ -21,12 +22,13 @@ export function buildOwnerQuery(
  * `initialFields` are written on creation only.
  */
 export async function saveOwnedRecord(
+  limitName: 'listings' | 'items',
   reference: DocumentReference,
   editedFields: DocumentData,
-  initialFields: DocumentData,
+  initialFields: DocumentData & { ownerId: string },
 ) {
   const fields = { ...editedFields, updatedAt: serverTimestamp() };
-  await runWrite(async (transaction) =>
+  await runLimitedWrite({ limitName, userId: initialFields.ownerId }, async (transaction) =>
     (await transaction.get(reference)).exists()
       ? transaction.update(reference, fields)
       : transaction.set(reference, { ...fields, ...initialFields, createdAt: serverTimestamp() }),

@@ -8,11 +8,16 @@ export async function saveItem(itemId: string, ownerId: string, content: ItemCon
   if (!isValidItemContent(content, ownerId)) {
     throw new AppError('invalid_input', `The content of item ${itemId} is invalid.`);
   }
-  await saveOwnedRecord(getDocumentReference('marketItems', itemId), toItemFields(content), {
-    ownerId,
-    status: 'available',
-    reservedForId: null,
-  });
+  await saveOwnedRecord(
+    'items',
+    getDocumentReference('marketItems', itemId),
+    toItemFields(content),
+    {
+      ownerId,
+      status: 'available',
+      reservedForId: null,
+    },
+  );
 }
 
 export function markItemSold(itemId: string) {

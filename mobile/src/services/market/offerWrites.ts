@@ -2,7 +2,8 @@ import { AppError, getOfferStatus, isValidOfferTerms, toRecordOrNull } from '@co
 import type { MarketItem, Offer, OfferTarget, OfferTerms } from '@cortile/domain';
 import { serverTimestamp } from 'firebase/firestore';
 import { callFunction } from '../firebase/callFunction';
-import { runWrite, updateDocument } from '../firebase/firestore';
+import { updateDocument } from '../firebase/firestore';
+import { runLimitedWrite } from '../firebase/limitedWrite';
 import { getOfferReference } from './offerQueries';
 
 function isPendingWithTerms(offer: Offer, { amount, isSwap, note }: OfferTerms): boolean {
@@ -20,7 +21,8 @@ export async function makeOffer(item: MarketItem, buyerId: string, terms: OfferT
     throw new AppError('invalid_input', `The terms of the offer on item ${item.id} are invalid.`);
   }
   const reference = getOfferReference(item.id, buyerId);
-  await runWrite(async (transaction) => {
+  const writer = { limitName: 'offers', userId: buyerId } as const;
+  await runLimitedWrite(writer, async (transaction) => {
     const storedOffer = toRecordOrNull<Offer>(await transaction.get(reference));
     if (storedOffer && isPendingWithTerms(storedOffer, terms)) return;
     transaction.set(reference, {

@@ -1,7 +1,8 @@
 import { buildCaseId, buildReportId, toNewReportFields } from '@cortile/domain';
 import type { Report, ReportContent, ReportTarget } from '@cortile/domain';
 import { serverTimestamp } from 'firebase/firestore';
-import { getDocumentReference, runWrite } from '../firebase/firestore';
+import { getDocumentReference } from '../firebase/firestore';
+import { runLimitedWrite } from '../firebase/limitedWrite';
 import { fetchRecord } from '../firebase/queries';
 
 function getReportReference(reporterId: string, caseId: string) {
@@ -14,7 +15,8 @@ export function fetchOwnReport(reporterId: string, caseId: string) {
 
 export function createReport(reporterId: string, target: ReportTarget, content: ReportContent) {
   const reference = getReportReference(reporterId, buildCaseId(target));
-  return runWrite<'sent' | 'duplicate'>(async (transaction) => {
+  const writer = { limitName: 'reports', userId: reporterId } as const;
+  return runLimitedWrite<'sent' | 'duplicate'>(writer, async (transaction) => {
     if ((await transaction.get(reference)).exists()) return 'duplicate';
     const fields = toNewReportFields(reporterId, target, content);
     transaction.set(reference, { ...fields, createdAt: serverTimestamp() });

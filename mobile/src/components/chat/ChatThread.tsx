@@ -1,6 +1,7 @@
 import { getOtherMemberId, type Conversation } from '@cortile/domain';
 import { View } from 'react-native';
 import { useUserId } from '../../hooks/auth/useUserId';
+import { useIsKeyboardVisible } from '../../hooks/chat/useIsKeyboardVisible';
 import { useReadOnlyReason } from '../../hooks/chat/useReadOnlyReason';
 import { useStyles } from '../../styles/chat/ChatThread.styles';
 import { AgreedTerms } from '../market/AgreedTerms';
@@ -18,6 +19,7 @@ export function ChatThread({ conversation }: Readonly<{ conversation: Conversati
   const styles = useStyles();
   const otherMemberId = getOtherMemberId(conversation, useUserId());
   const readOnlyReason = useReadOnlyReason(otherMemberId);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const header = <ThreadHeader otherMemberId={otherMemberId} readOnlyReason={readOnlyReason} />;
   const footer = readOnlyReason ? (
     <ReadOnlyNotice reason={readOnlyReason} otherMemberId={otherMemberId} />
@@ -30,8 +32,11 @@ export function ChatThread({ conversation }: Readonly<{ conversation: Conversati
         <Screen header={header} footer={footer}>
           <View style={styles.thread}>
             <ContextCard conversation={conversation} />
-            <AgreedTerms conversation={conversation} />
-            {conversation.meeting && <MeetingBanner meeting={conversation.meeting} />}
+            {/* With the keyboard open, these would leave a small phone no room for messages. */}
+            <View style={isKeyboardVisible && styles.hidden}>
+              <AgreedTerms conversation={conversation} />
+              {conversation.meeting && <MeetingBanner meeting={conversation.meeting} />}
+            </View>
             <ThreadMessages conversation={conversation} />
           </View>
         </Screen>

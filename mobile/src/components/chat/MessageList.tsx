@@ -2,12 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEndAnchor } from '../../hooks/chat/useEndAnchor';
 import { useStyles } from '../../styles/chat/MessageList.styles';
 import type { ThreadRow } from '../../types/chat';
 import type { ListState } from '../../types/data';
 import { formatDay } from '../../utils/chat/messageText';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Flex';
 import { MessageBubble } from './MessageBubble';
 import { MessageOverlay, type MessageSelection } from './MessageOverlay';
 
@@ -30,6 +32,10 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
     if (queuedId) listRef.current?.scrollToEnd({ animated: false });
   }, [queuedId]);
 
+  const { handleScroll, handleLayout } = useEndAnchor(() =>
+    listRef.current?.scrollToEnd({ animated: false }),
+  );
+
   const renderRow = useCallback(
     ({ item }: { item: ThreadRow }) => (
       <>
@@ -45,7 +51,7 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
   );
 
   return (
-    <>
+    <Column grow onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={thread.data}
@@ -53,6 +59,7 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
         keyExtractor={getRowKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={handleScroll}
         onStartReached={thread.fetchNextPage}
         onStartReachedThreshold={0.3}
         keyboardShouldPersistTaps="handled"
@@ -77,6 +84,6 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
           onClose={() => setSelection(undefined)}
         />
       )}
-    </>
+    </Column>
   );
 }

@@ -18,18 +18,20 @@ export function SuggestionBar({ messages }: Readonly<{ messages: readonly Thread
   const styles = useStyles();
   const userId = useUserId();
   const { conversation, isReadOnly } = useMeetingScope();
-  const ownerId = useContextSummary(conversation)?.ownerId;
+  const { ownerId, statusTag } = useContextSummary(conversation) ?? {};
   const sendMessage = useSendMessage(conversation.id);
   const arrangeAction = useArrangeAction();
   if (isReadOnly || !ownerId || messages.length > MAX_MESSAGE_COUNT) return null;
 
-  const presetIds = listSuggestedPresets(
-    conversation.contextType,
-    ownerId === userId,
-    messages.flatMap(({ content }) => (content.type === 'preset' ? content.presetId : [])),
-  );
   const hasOpenProposal = messages.some(
     ({ meetingStatus }) => meetingStatus === 'pending' || meetingStatus === 'accepted',
+  );
+  const isOwner = ownerId === userId;
+  const arePresetsRelevant = isOwner || (!statusTag && !hasOpenProposal);
+  const presetIds = listSuggestedPresets(
+    conversation.contextType,
+    isOwner,
+    messages.flatMap(({ content }) => (content.type === 'preset' ? content.presetId : [])),
   );
   return (
     <ScrollView
@@ -39,13 +41,14 @@ export function SuggestionBar({ messages }: Readonly<{ messages: readonly Thread
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      {presetIds.map((presetId) => (
-        <Chip
-          key={presetId}
-          label={t(`chat.presets.${presetId}`)}
-          onPress={() => sendMessage({ type: 'preset', presetId })}
-        />
-      ))}
+      {arePresetsRelevant &&
+        presetIds.map((presetId) => (
+          <Chip
+            key={presetId}
+            label={t(`chat.presets.${presetId}`)}
+            onPress={() => sendMessage({ type: 'preset', presetId })}
+          />
+        ))}
       {!hasOpenProposal && <Chip {...arrangeAction} />}
     </ScrollView>
   );

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { detectScamSignals } from '../../src';
 
-// The fixtures are model-written and model-labelled, and the detector was tuned on them. They
-// guard against regressions and do not measure accuracy on unseen messages.
+// The fixtures are model-written and model-labelled. Only held-out.jsonl measures accuracy on unseen
+// messages, and only while the detector is not tuned on it. The others guard against regressions.
 function readMessages(fileName, label) {
   return readFileSync(join(__dirname, 'fixtures', fileName), 'utf8')
     .trim()
@@ -47,6 +47,7 @@ function getFlaggedRatio(fileName, label) {
 
 // The benign paraphrases borrow the vocabulary of scams, so more are flagged than in ordinary chat.
 test.each([
+  { fileName: 'held-out.jsonl', minRecall: 0.9, maxFalsePositiveRate: 0.05 },
   { fileName: 'chat-messages.jsonl', minRecall: 0.97, maxFalsePositiveRate: 0.02 },
   { fileName: 'paraphrases.jsonl', minRecall: 0.95, maxFalsePositiveRate: 0.035 },
   { fileName: 'variants.jsonl', minRecall: 0.95, maxFalsePositiveRate: 0.035 },

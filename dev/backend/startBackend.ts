@@ -12,15 +12,17 @@ import type { ReceivedMail } from './mailbox';
 
 type BackendOptions = {
   withFunctions: boolean;
+  /** The module that exports `functions`, relative to the repository's root. */
+  functionsEntry?: string;
   /** Rebuilds functions and rules when their sources change. */
   shouldWatch?: boolean;
   onMail?: (mail: ReceivedMail) => void;
 };
 
-async function bundleDevFunctions(shouldWatch: boolean): Promise<void> {
+async function bundleDevFunctions(entry: string, shouldWatch: boolean): Promise<void> {
   const bundler = await context(
     await prepareBundle(
-      path.join(ROOT_DIRECTORY, 'dev/functions-entry/index.ts'),
+      path.join(ROOT_DIRECTORY, entry),
       path.join(ROOT_DIRECTORY, 'dev/dist/functions'),
     ),
   );
@@ -28,11 +30,16 @@ async function bundleDevFunctions(shouldWatch: boolean): Promise<void> {
   await (shouldWatch ? bundler.watch() : bundler.dispose());
 }
 
-export async function startBackend({ withFunctions, shouldWatch = false, onMail }: BackendOptions) {
+export async function startBackend({
+  withFunctions,
+  functionsEntry = 'dev/functions-entry/index.ts',
+  shouldWatch = false,
+  onMail,
+}: BackendOptions) {
   setClockOffset(0);
   writeFirestoreConfiguration();
   if (shouldWatch) watch(RULES_DIRECTORY, writeFirestoreConfiguration);
-  if (withFunctions) await bundleDevFunctions(shouldWatch);
+  if (withFunctions) await bundleDevFunctions(functionsEntry, shouldWatch);
   await startDevServer(onMail);
   return startEmulators(withFunctions);
 }

@@ -4,6 +4,7 @@ import { ThemeProvider } from '../../components/ui/ThemeProvider';
 import { ToastHost } from '../../components/ui/ToastHost';
 import { useAppStartup } from '../../hooks/useAppStartup';
 import { useColorSchemePreference } from '../../hooks/usePreferences';
+import { STACK_PROPS } from './navigatorProps';
 
 export function RootLayout() {
   const isReady = useAppStartup();
@@ -12,7 +13,7 @@ export function RootLayout() {
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack {...STACK_PROPS} />
       <ToastHost />
     </ThemeProvider>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabItem } from '../../components/ui/TabBar';
 import { useUnreadConversationCount } from '../../hooks/chat/useConversations';
 import { useCurrentUser } from '../../hooks/profile/useCurrentUser';
+import { TABS_PROPS } from './navigatorProps';
 
 export function TabsLayout() {
   const { t } = useTranslation();
@@ -16,10 +17,5 @@ export function TabsLayout() {
     ...(verified ? [{ name: 'hub', label: t('tabs.hub'), icon: 'school' } as const] : []),
     { name: 'profile', label: t('tabs.profile'), icon: 'person' },
   ];
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    />
-  );
+  return <Tabs {...TABS_PROPS} tabBar={(props) => <TabBar {...props} tabs={tabs} />} />;
 }

@@ -26,41 +26,50 @@ export function Gallery({
   const { t } = useTranslation();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [scrollIndex, setScrollIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const total = photos.length;
-  return (
-    <View
-      style={[styles.gallery, { aspectRatio }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
+  // An edit can remove the photo on screen.
+  const pageIndex = Math.min(scrollIndex, total - 1);
+
+  function renderPage(url: string, index: number) {
+    return (
+      <Touchable
+        key={url}
+        aria-label={t('media.photoPosition', { position: index + 1, total })}
+        onPress={() => setViewerIndex(index)}
+        style={total > 1 ? { width, height: width / aspectRatio } : FILL}
       >
-        {photos.map((url, index) => (
-          <Touchable
-            key={url}
-            aria-label={t('media.photoPosition', { position: index + 1, total })}
-            onPress={() => setViewerIndex(index)}
-            style={{ width, height: width / aspectRatio }}
+        {Math.abs(index - pageIndex) <= 1 && <MediaImage url={url} style={FILL} />}
+        {!usesThumbnailsOnly && index === pageIndex && (
+          <MediaImage url={url} isFullSize style={[FILL, { backgroundColor: 'transparent' }]} />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.gallery, { aspectRatio }]}>
+      {total > 1 ? (
+        <>
+          <ScrollView
+            horizontal
+            pagingEnabled
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={50}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+            onScroll={({ nativeEvent }) =>
+              setScrollIndex(Math.round(nativeEvent.contentOffset.x / width))
+            }
           >
-            <MediaImage url={url} style={FILL} />
-            {!usesThumbnailsOnly && index === pageIndex && (
-              <MediaImage url={url} isFullSize style={[FILL, { backgroundColor: 'transparent' }]} />
-            )}
-          </Touchable>
-        ))}
-      </ScrollView>
-      {total > 1 && (
-        <View style={[styles.counter, { bottom: 12 + bottomInset }]}>
-          <Tag variant="overlay" label={`${pageIndex + 1} / ${total}`} />
-        </View>
+            {width > 0 && photos.map(renderPage)}
+          </ScrollView>
+          <View style={[styles.counter, { bottom: 12 + bottomInset }]}>
+            <Tag variant="overlay" label={`${pageIndex + 1} / ${total}`} />
+          </View>
+        </>
+      ) : (
+        photos.map(renderPage)
       )}
       {viewerIndex !== null && (
         <PhotoViewer

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cortile/domain';
+import { HOUR_MS, MINUTE_MS } from '@cortile/domain';
 import { buildMessageDocument, createResponse } from '../../dev/seed/builders/conversation';
 import { buildProposal } from '../../dev/seed/builders/proposal';
 import { createThread, fetchMessages, getMessage, openThread } from '../support/chat';
@@ -28,12 +28,15 @@ test('two time zones agree on a counterproposal, export it and call it off', asy
   const conversationId = await createThread(anna, arjun, [[arjun.id, 'Ciao']]);
   await openThread(annaPage, 'Arjun');
   await openThread(arjunPage, 'Anna');
-  const date = new Date(Date.now() + 2 * DAY_MS);
+  // The 15th of the month after the one on which the calendar opens in Lagos.
+  const date = new Date(Date.now() + HOUR_MS);
+  date.setUTCMonth(date.getUTCMonth() + 1, 15);
 
   await getButton(annaPage, 'Chat options').click();
   await getButton(annaPage, 'Arrange to meet').click();
   await annaPage.getByRole('radio', { name: 'Video tour' }).click();
   await getButton(annaPage, 'Day: Choose…').click();
+  await getButton(annaPage, 'Next').click();
   await annaPage
     .getByTestId(
       `react-native-paper-dates-day-${date.getUTCFullYear()}-${date.getUTCMonth()}-${date.getUTCDate()}`,

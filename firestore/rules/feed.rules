@@ -9,8 +9,10 @@ match /posts/{postId} {
     return content.status == 'visible' || (content.status == 'hidden' && isSelf(content.authorId));
   }
 
+  // An author who has left a hub reads their own posts in order to delete them, and nothing else.
   function canListPost(post, time) {
-    return isActive() && hasReadableStatus(post) && isInPostAudience(post)
+    return isActive() && hasReadableStatus(post)
+      && (isInPostAudience(post) || isSelf(post.authorId))
       && (post.kind != 'flash' || post.expiresAt > time);
   }
 
@@ -22,8 +24,12 @@ match /posts/{postId} {
     return get(/databases/$(database)/documents/posts/$(postId)).data;
   }
 
+  function canReadResponses() {
+    return canGetPost(getPost()) && isInPostAudience(getPost());
+  }
+
   function canRespondToPost() {
-    return canGetPost(getPost()) && getPost().status == 'visible';
+    return canReadResponses() && getPost().status == 'visible';
   }
 
   function isStudyBoard(boardId, universityId) {
@@ -78,7 +84,7 @@ match /posts/{postId} {
         && like.createdAt == request.time;
     }
 
-    allow read: if canGetPost(getPost());
+    allow read: if canReadResponses();
     // Updating makes a repeated like succeed.
     allow create, update: if isSelf(userId) && canRespondToPost()
       && isValidLike(request.resource.data);
@@ -95,9 +101,9 @@ match /posts/{postId} {
         && comment.createdAt == request.time;
     }
 
-    allow get: if canGetPost(getPost()) && (resource == null
+    allow get: if canReadResponses() && (resource == null
       || (hasReadableStatus(resource.data) && !hasBlockWith(resource.data.authorId)));
-    allow list: if canGetPost(getPost()) && hasReadableStatus(resource.data);
+    allow list: if canReadResponses() && hasReadableStatus(resource.data);
     allow create: if canRespondToPost() && isWithinRateLimit('comments') && isClientId(commentId)
       && isValidComment(request.resource.data);
     allow update: if isActive() && isSelf(resource.data.authorId) && isDeletion();

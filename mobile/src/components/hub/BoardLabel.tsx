@@ -1,21 +1,23 @@
 import { getBoardName, type Post } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useBoard } from '../../hooks/hub/useBoards';
+import { useHubUniversityId } from '../../hooks/hub/useHub';
 import { useUniversity } from '../../hooks/profile/useProfile';
 import { useLocale } from '../../hooks/usePreferences';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 
-/** Where a hub post is. An announcement names its university, because a moderator posts to any. */
+/** Where a hub post is. It names the university where that may not be the user's own. */
 export function BoardLabel({ post }: Readonly<{ post: Post }>) {
   const { t } = useTranslation();
   const locale = useLocale();
   const university = useUniversity(post.universityId);
-  const { data: board } = useBoard(post.isAnnouncement ? null : post.boardId);
+  const isInOwnHub = post.universityId === useHubUniversityId();
+  const { data: board } = useBoard(isInOwnHub && !post.isAnnouncement ? post.boardId : null);
   const labelParts = post.isAnnouncement
     ? [t('hub.announcements'), university?.shortName]
-    : [board && getBoardName(board, locale)];
+    : [isInOwnHub ? board && getBoardName(board, locale) : university?.shortName];
   return (
     <Row gap={6}>
       <Icon name={post.isAnnouncement ? 'megaphone' : 'book'} size={16} color="accentText" />

@@ -32,12 +32,17 @@ export function useVibes() {
 
 export function useAuthorPosts(authorId: string) {
   const user = useCurrentUser();
-  return usePostList(['author', authorId, getHubUniversityId(user), user.role], (cursor) =>
+  return usePostList(['author', authorId, getHubUniversityId(user)], (cursor) =>
     fetchAuthorPostPage(authorId, user, cursor),
   );
 }
 
-/** `data` is also null for a cached post that has expired, or whose hub the user has left. */
+/** False for the user's own post in a hub that they have left, of which they read only the text. */
+export function useIsInPostAudience(post: Post): boolean {
+  return isInPostAudience(useCurrentUser(), post);
+}
+
+/** `data` is also null for a cached post that the rules would no longer deliver. */
 export function usePost(postId: string) {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
@@ -51,6 +56,9 @@ export function usePost(postId: string) {
     gcTime: 0,
     meta: { isTransient: true },
   });
-  const isReadable = post && isInPostAudience(user, post) && !isPostExpired(post, now);
+  const isReadable =
+    post &&
+    (post.authorId === user.id || isInPostAudience(user, post)) &&
+    !isPostExpired(post, now);
   return { ...query, now, data: post && (isReadable ? post : null) };
 }

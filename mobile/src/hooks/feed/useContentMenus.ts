@@ -37,8 +37,9 @@ function useDeleteActions(
 
 export function usePostShareActions(post: Post): MenuAction[] {
   const { t } = useTranslation();
+  const path = post.kind === 'hub' ? `/posts/hub/${post.id}` : `/posts/${post.id}`;
   // The post's text is left out: it would outlive a Flash, and leave the hub.
-  return useShareActions(`/posts/${post.id}`, t('feed.shareText'));
+  return useShareActions(path, t('feed.shareText'));
 }
 
 export function usePostMenuActions(post: Post, onDeleted?: () => void): MenuAction[] {

@@ -1,0 +1,3 @@
+import { createLazyScreen } from '../../../../src/screens/lazyScreens';
+
+export default createLazyScreen('HubPostScreen');

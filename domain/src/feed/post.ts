@@ -40,6 +40,13 @@ export function isPostExpired({ expiresAt }: Pick<Post, 'expiresAt'>, now: numbe
   return expiresAt !== null && expiresAt <= now;
 }
 
+/** `Infinity` when none of `posts` expires after `now`. */
+export function getNextExpiryTime(posts: readonly Post[], now: number): number {
+  return Math.min(
+    ...posts.flatMap(({ expiresAt }) => expiresAt ?? []).filter((time) => time > now),
+  );
+}
+
 export type PostReader = Pick<User, 'id' | 'role' | 'universityId' | 'verified'>;
 
 /** The university whose hub `user` can open, or null. */

@@ -1,26 +1,20 @@
 import { isPostExpired, MINUTE_MS, type Post } from '@cortile/domain';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { observeFlashes } from '../../services/feed/flashService';
 import { useIsOnline } from '../useIsOnline';
 import { useLiveList } from '../useLiveQuery';
 import { useVisibilityFilter } from '../useVisibilityFilter';
-import { FLASHES_KEY, removeExpiredFlashes } from './postCache';
+import { FLASHES_KEY } from './postCache';
+import { useFlashEviction } from './useFlashEviction';
 import { useClockOffset, useServerTime } from './useServerTime';
 
 /** The unexpired Flashes that `useFlashListener` has loaded, newest first. */
 export function useFlashes() {
-  const queryClient = useQueryClient();
   const isVisible = useVisibilityFilter();
   const { data } = useQuery<Post[]>({ queryKey: FLASHES_KEY, queryFn: skipToken });
   const now = useServerTime(data);
-  const isClockCorrected = useClockOffset().data !== undefined;
-
-  useEffect(() => {
-    // An uncorrected clock that runs fast would remove Flashes that are still live.
-    if (isClockCorrected) removeExpiredFlashes(queryClient, now);
-  }, [queryClient, isClockCorrected, now]);
-
+  useFlashEviction();
   return { now, flashes: data?.filter((flash) => isVisible(flash) && !isPostExpired(flash, now)) };
 }
 

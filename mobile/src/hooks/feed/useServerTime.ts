@@ -1,13 +1,15 @@
-import { MINUTE_MS, type Post } from '@cortile/domain';
+import { getNextExpiryTime, MINUTE_MS, type Post } from '@cortile/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fetchClockOffset } from '../../services/feed/flashService';
 
-export function useClockOffset() {
+/** With `isCacheOnly`, it never calls the server. */
+export function useClockOffset({ isCacheOnly = false } = {}) {
   return useQuery({
     queryKey: ['clockOffset'],
     queryFn: fetchClockOffset,
+    enabled: !isCacheOnly,
     staleTime: 10 * MINUTE_MS,
     meta: { isPinned: true },
   });
@@ -19,10 +21,7 @@ export function useServerTime(posts: readonly Post[] = []): number {
   // An object, so that a tick which reads the same millisecond still schedules the next one.
   const [tick, setTick] = useState(() => ({ deviceTime: Date.now() }));
   const now = tick.deviceTime + offsetMs;
-  const expiryTimes = posts
-    .flatMap(({ expiresAt }) => expiresAt ?? [])
-    .filter((time) => time > now);
-  const nextTickTime = Math.min(now + MINUTE_MS, ...expiryTimes) - offsetMs;
+  const nextTickTime = Math.min(now + MINUTE_MS, getNextExpiryTime(posts, now)) - offsetMs;
 
   useEffect(() => {
     const handleTick = () => setTick({ deviceTime: Date.now() });

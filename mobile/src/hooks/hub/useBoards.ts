@@ -10,8 +10,10 @@ import { useHubUniversityId } from './useHub';
 const BOARDS_KEY = ['boards'] as const;
 
 export function useStudyBoards(universityId: string, searchText = '') {
-  return usePagedList([...BOARDS_KEY, universityId, searchText], (cursor) =>
-    fetchStudyBoardPage(universityId, searchText, cursor),
+  return usePagedList(
+    [...BOARDS_KEY, universityId, searchText],
+    (cursor) => fetchStudyBoardPage(universityId, searchText, cursor),
+    { isTextSearch: searchText !== '' },
   );
 }
 

@@ -56,6 +56,23 @@ test('commentCount follows hiding, restoring and deletion, and the author is not
   ]);
 });
 
+test.each([
+  ['sapienza', 1],
+  ['unicas', 0],
+])(
+  'a comment in the Sapienza hub gives an author at %s %d notifications',
+  async (universityId, expectedCount) => {
+    await createUser('carla', { verified: true, universityId });
+    await db.doc('posts/hub').set(buildPostDocument('carla', { kind: 'hub' }));
+    await writeAndDeliverTwice(
+      functions.onCommentWritten,
+      'posts/hub/comments/first',
+      (reference) => reference.set(buildCommentDocument('hub', 'anna')),
+    );
+    expect((await db.collection('users/carla/notifications').get()).size).toBe(expectedCount);
+  },
+);
+
 test('a deleted post is purged with its photos, likes and comments', async () => {
   await db.doc('posts/vibe').update({ photos: [await uploadFile('anna', 'public/anna/a.jpg')] });
   await db.doc('posts/vibe/comments/first').set(buildCommentDocument('vibe', 'bruno'));

@@ -1,4 +1,5 @@
-import { toRecordOrNull, type Like, type Post, type PostComment } from '@cortile/domain';
+import { isInPostAudience, toRecordOrNull } from '@cortile/domain';
+import type { Like, Post, PostComment, User } from '@cortile/domain';
 import { defineWriteTrigger } from '../common/defineTrigger';
 import { deleteIfOverLimit } from '../common/writeLimit';
 import type { Services } from '../common/services';
@@ -9,6 +10,9 @@ import { syncCommentCount, syncLikeCount } from './postCounts';
 async function notifyPostAuthor(services: Services, comment: PostComment): Promise<void> {
   const post = toRecordOrNull<Post>(await services.db.doc(`posts/${comment.postId}`).get());
   if (post?.status !== 'visible') return;
+  // An author who has left the hub must not learn who comments in it.
+  const author = toRecordOrNull<User>(await services.db.doc(`users/${post.authorId}`).get());
+  if (!author || !isInPostAudience(author, post)) return;
   await createNotification(services, post.authorId, {
     id: `comment_${post.id}_${comment.id}`,
     kind: 'commentAdded',

@@ -4,7 +4,7 @@ import type { User } from '../profile';
 export const FLASH_LIFETIME_MS = DAY_MS;
 
 export type PostKind = 'vibe' | 'flash' | 'hub';
-export type PostStatus = 'visible' | 'hidden' | 'deleted';
+type PostStatus = 'visible' | 'hidden' | 'deleted';
 
 /** `posts/{id}`. Only a hub post has `universityId` and `boardId`, and only a Flash `expiresAt`. */
 export type Post = {

@@ -13,7 +13,7 @@ export const BOARD_NAME_LENGTH = { min: 2, max: 60 } as const;
 /** `boards/{universityId}_{suffix}`. The document also has `sortKey` and `searchTokens`. */
 export type Board = { id: string; universityId: string; name: string; isAnnouncements: boolean };
 
-export type DefaultBoardKind = 'announcements' | 'general';
+type DefaultBoardKind = 'announcements' | 'general';
 
 /** The boards of every university. The app shows each name in the user's language. */
 export const DEFAULT_BOARD_NAMES = {

@@ -32,7 +32,7 @@ const itemFieldsSchema = v.object({
   photos: createPhotosInputSchema(ITEM_LIMITS.photos),
 });
 
-export type ItemFormValues = v.InferInput<typeof itemFieldsSchema>;
+type ItemFormValues = v.InferInput<typeof itemFieldsSchema>;
 
 /** Parses the editor's fields, as typed, to `ItemContent`. Only a textbook keeps course and ISBN. */
 export const itemFormSchema = v.pipe(

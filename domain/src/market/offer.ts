@@ -32,7 +32,7 @@ export type Offer = OfferTerms & {
   createdAt: number;
 };
 
-export type OfferFormValues = { isSwap: boolean; amount: string; note: string };
+type OfferFormValues = { isSwap: boolean; amount: string; note: string };
 
 type ItemPricing = Pick<ItemContent, 'price' | 'swapAccepted'>;
 

@@ -14,7 +14,7 @@ import { compactIsbns } from './isbn';
 import { ITEM_LIMITS, type ItemCategory, type ItemContent } from './item';
 
 export const ITEM_SORTS = ['newest', 'cheapest'] as const;
-export type ItemSort = (typeof ITEM_SORTS)[number];
+type ItemSort = (typeof ITEM_SORTS)[number];
 
 /** Each order includes `price`, the query's range field. Indexes derive from it. */
 export const ITEM_SORT_FIELDS = {

@@ -6,6 +6,7 @@ import { getOrigin, PROJECT_ID } from '../ports';
 import { portOffset, ports, ROOT_DIRECTORY } from './environment';
 import { runProcess } from './processes';
 
+const LOCK_TIMEOUT_MS = 90_000;
 const READY_PATTERN = /All emulators ready/;
 const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|Error:/;
 
@@ -80,6 +81,10 @@ export async function runWithoutTriggers(writeData: () => Promise<unknown>): Pro
 
 export async function clearFirestore(projectId: string): Promise<void> {
   const url = `${getOrigin(ports.firestore)}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(url, { method: 'DELETE' });
+  const deadline = Date.now() + LOCK_TIMEOUT_MS;
+  let response;
+  // The emulator waits 2 s for the locks of a trigger that is still running, then answers 409.
+  do response = await fetch(url, { method: 'DELETE' });
+  while (response.status === 409 && Date.now() < deadline);
   if (!response.ok) throw new Error(`Clearing ${projectId} returned HTTP ${response.status}.`);
 }

@@ -7,10 +7,21 @@ import { startBackend } from '../backend/startBackend';
 import { exportWebBuild, serveWebBuild, WEB_BUILD_DIRECTORY } from '../backend/webBuild';
 import { checkIndexCoverage } from '../checks/indexCoverage';
 
+const JEST_PROJECTS_BY_SUITE: Record<string, string[]> = {
+  unit: ['unit', 'ios', 'android'],
+  screens: ['screens-ios', 'screens-android'],
+};
+
 // Usage: test.ts <suite>[,<suite>…] [arguments for the test runner]
 const [suiteList = '', ...runnerArgs] = process.argv.slice(2);
 const suites = suiteList.split(',');
-const jestProjects = suites.filter((suite) => suite !== 'e2e');
+const projectsPerSuite = suites
+  .filter((suite) => suite !== 'e2e')
+  .map((suite) => JEST_PROJECTS_BY_SUITE[suite] ?? [suite]);
+// Jest merges coverage only within one run.
+const projectsPerRun = runnerArgs.includes('--coverage')
+  ? [projectsPerSuite.flat()]
+  : projectsPerSuite;
 const hasEndToEnd = suites.includes('e2e');
 const needsEmulators = suites.some((suite) => suite !== 'unit');
 
@@ -27,9 +38,8 @@ runCommand(async () => {
 
   // With several suites, a file filter may match in only one of them.
   const allowsEmptySuite = suites.length > 1 && runnerArgs.length > 0;
-  for (const project of jestProjects) {
+  for (const projects of projectsPerRun) {
     const flags = allowsEmptySuite ? ['--passWithNoTests'] : [];
-    const projects = project === 'unit' ? ['unit', 'ios', 'android'] : [project];
     await runProcess('jest', [...runnerArgs, ...flags, '--selectProjects', ...projects]);
   }
   if (hasEndToEnd) {

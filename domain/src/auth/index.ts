@@ -1,3 +1,4 @@
 export * from './callables';
 export * from './email';
+export * from './signUp';
 export * from './verificationCode';

@@ -1,10 +1,11 @@
 import { DAY_MS, MINUTE_MS, RATE_LIMITS } from '@cortile/domain';
 import { computeHmac } from '../../src/common/hmac';
+import { dumpDatabase, findMatchingPaths } from '../support/databaseScan';
 import { getOutcome, setUpFunctions } from '../support/functionsHarness';
 
 jest.mock('firebase-functions/logger');
 
-const { callFunction, clock, createUser, db, functions, mailer, mails, services } =
+const { callFunction, clock, createUser, db, functions, mailer, mails, services, uploadFile } =
   setUpFunctions();
 const EMAIL = 'test.user@example.com';
 
@@ -96,4 +97,42 @@ test('a failed send can be retried at once', async () => {
   mailer.send.mockRejectedValueOnce(new Error('Connection refused.'));
   expect(await getOutcome(requestCode())).toBe('mail_failed');
   expect(await getOutcome(requestCode())).toBe('ok');
+});
+
+test('a sign-up without Profile setup is erased 7 days after its latest sign-in', async () => {
+  async function signIn(email) {
+    await requestCode(email);
+    return getTokenUserId(await verifyCode(getLastCode(), email));
+  }
+  async function runCleanupOnDay(day) {
+    clock.offsetMs = day * DAY_MS;
+    await functions.runDailyCleanup.run({});
+  }
+  const saveProfile = (userId) =>
+    callFunction('saveProfile', userId, {
+      displayName: 'Anna',
+      city: 'rome',
+      universityId: null,
+      avatarUrl: null,
+      locale: 'en',
+    });
+  const memberId = await signIn(EMAIL);
+  await saveProfile(memberId);
+  const { uid } = await services.auth.createUser({ uid: await signIn('abandoned@example.com') });
+
+  clock.offsetMs = 6 * DAY_MS;
+  await signIn(EMAIL);
+  await signIn('abandoned@example.com');
+  await runCleanupOnDay(12);
+  await expect(services.auth.getUser(uid)).resolves.toMatchObject({ uid });
+  await uploadFile(uid, `public/${uid}/avatar.jpg`);
+
+  await runCleanupOnDay(13);
+  await expect(services.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  expect(services.objectStore.objects.size).toBe(0);
+  expect(await getOutcome(saveProfile(uid))).toBe('not_allowed');
+
+  await runCleanupOnDay(16);
+  expect(findMatchingPaths(await dumpDatabase(db), `${uid}|abandoned`)).toEqual([]);
+  expect(await signIn(EMAIL)).toBe(memberId);
 });

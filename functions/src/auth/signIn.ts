@@ -1,4 +1,5 @@
-import { toRecordOrNull } from '@cortile/domain';
+import { DAY_MS, SIGN_UP_RETENTION_DAYS, toRecordOrNull } from '@cortile/domain';
+import { Timestamp } from 'firebase-admin/firestore';
 import { definePublicCallable } from '../common/defineCallable';
 import { consumeRateLimit } from '../common/rateLimit';
 import type { Services } from '../common/services';
@@ -8,12 +9,14 @@ import { consumeCode, sendCode } from './verificationCodes';
 
 function getOrCreateUserId(services: Services, email: string): Promise<string> {
   const reference = getEmailIndexReference(services, 'signIn', email);
+  const expiresAt = Timestamp.fromMillis(services.clock.now() + SIGN_UP_RETENTION_DAYS * DAY_MS);
   return services.db.runTransaction(async (transaction) => {
     const entry = toRecordOrNull<EmailIndexEntry>(await transaction.get(reference));
+    if (entry?.expiresAt) transaction.update(reference, { expiresAt });
     if (entry) return entry.userId;
     await assertEmailNotBanned(services, email);
     const userId = services.db.collection('users').doc().id;
-    transaction.create(reference, { purpose: 'signIn', email, userId });
+    transaction.create(reference, { purpose: 'signIn', email, userId, expiresAt });
     return userId;
   });
 }

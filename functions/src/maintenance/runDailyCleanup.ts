@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { accountDailyTasks } from '../account/dailyTasks';
+import { removeAbandonedSignUps } from '../auth/removeAbandonedSignUps';
 import { defineScheduledJob } from '../common/defineTrigger';
 import { deleteMatches } from '../common/paging';
 import type { Services } from '../common/services';
@@ -20,6 +21,7 @@ async function deleteExpiredDocuments({ clock, db }: Services): Promise<void> {
 /** Each task selects its work by query, so the next run resumes whatever a crash left. */
 const DAILY_TASKS = [
   deleteExpiredDocuments,
+  removeAbandonedSignUps,
   removeUnusedUploads,
   ...accountDailyTasks,
   ...feedDailyTasks,

@@ -1,4 +1,4 @@
-import { EMPTY_HOUSING_FILTERS } from '@cortile/domain';
+import { EMPTY_HOUSING_FILTERS, getCityAreas, MAX_FILTER_AREAS } from '@cortile/domain';
 import { buildListingContent, buildListingDocument } from '../../../../dev/seed/builders/listing';
 import {
   fetchListingCount,
@@ -90,6 +90,37 @@ test('each filter excludes only what it should, in every combination and order',
       'upperBound',
     ]);
     expect(await fetchListingCount(buildSearch(filters))).toBe(2 + remainingIds.length);
+  }
+});
+
+test('areas that exceed the size of one query still give the exact rows and count', async () => {
+  const cityAreaIds = getCityAreas('rome').map(({ id }) => id);
+  const fields = { priceMonthly: 400, billsIncluded: true, furnished: true };
+  await seedBulk(cityAreaIds.length, (index) => [
+    `housingListings/${cityAreaIds[index]}`,
+    buildListingDocument('poster', { ...fields, area: cityAreaIds[index], createdAt: 100 - index }),
+  ]);
+  const filters = {
+    type: 'room',
+    billsIncluded: true,
+    furnished: true,
+    minPrice: 300,
+    maxPrice: 450,
+    moveInDate: '2027-03-01',
+  };
+
+  // Each area repeats 10 filters, so 9 areas and 5 sort orders are the most within the limit of 100.
+  for (const [areaCount, expectedFetchCount] of [
+    [9, 1],
+    [10, 2],
+    [MAX_FILTER_AREAS, 2],
+  ]) {
+    const areaIds = cityAreaIds.slice(-areaCount);
+    const search = buildSearch({ ...filters, areaIds });
+    const fetchPage = jest.fn((cursor) => fetchListingPage(search, cursor));
+    expect(getIds(await fillPage(fetchPage, null, () => true))).toEqual(areaIds);
+    expect(fetchPage).toHaveBeenCalledTimes(expectedFetchCount);
+    expect(await fetchListingCount(search)).toBe(areaCount);
   }
 });
 

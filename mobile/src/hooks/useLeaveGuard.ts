@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { confirmDiscard } from '../utils/confirmDiscard';
-import { navigateBack } from '../utils/navigation';
+import { useCloseScreen } from './useCloseScreen';
 
 /**
  * For a form that keeps no draft: asks before the screen closes with changes. Returns a function
@@ -10,6 +10,7 @@ import { navigateBack } from '../utils/navigation';
  */
 export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isLeaveAllowed = useRef(false);
 
   async function confirmLeave() {
@@ -25,6 +26,6 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void) {
 
   return () => {
     isLeaveAllowed.current = true;
-    navigateBack();
+    closeScreen();
   };
 }

@@ -3,9 +3,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { setListingStatus } from '../../services/housing/listingWrites';
 import { requestConfirmation } from '../../stores/confirmationStore';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 import { refreshLists } from '../listCache';
+import { useCloseScreen } from '../useCloseScreen';
 import { LISTINGS_KEY } from './useListings';
 
 // Confirming keeps the status: the new `updatedAt` is what answers the reminder.
@@ -19,13 +19,14 @@ const STATUS_BY_ACTION = {
 export function useListingActions(listing: Listing) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const closeScreen = useCloseScreen();
   const { mutate, isPending } = useMutation({
     mutationFn: (action: keyof typeof STATUS_BY_ACTION) =>
       setListingStatus(listing.id, STATUS_BY_ACTION[action]),
     onSuccess(_result, action) {
       void refreshLists(queryClient, LISTINGS_KEY);
       showToast(t(`housing.actionResults.${action}`));
-      if (action === 'delete') navigateBack();
+      if (action === 'delete') closeScreen();
     },
   });
 

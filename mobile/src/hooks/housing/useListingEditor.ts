@@ -7,13 +7,12 @@ import {
   type Listing,
 } from '@cortile/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { saveListing } from '../../services/housing/listingWrites';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 import { refreshLists } from '../listCache';
 import { useCurrentUser } from '../profile/useCurrentUser';
+import { useCloseScreen } from '../useCloseScreen';
 import { useEditor } from '../useEditor';
 import { LISTINGS_KEY } from './useListings';
 
@@ -22,6 +21,7 @@ export function useListingEditor(listing: Listing | null) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const queryClient = useQueryClient();
+  const closeScreen = useCloseScreen();
   return useEditor({
     kind: 'listing',
     record: listing,
@@ -34,8 +34,7 @@ export function useListingEditor(listing: Listing | null) {
     onSaved(listingId) {
       void refreshLists(queryClient, LISTINGS_KEY);
       showToast(t(listing ? 'editor.saved' : 'housing.published'));
-      if (listing) navigateBack();
-      else router.replace(`/listings/${listingId}`);
+      closeScreen(listing ? undefined : `/listings/${listingId}`);
     },
   });
 }

@@ -43,7 +43,8 @@ export function useProfileForm(user: User | null) {
   return {
     form,
     uploads,
-    hasChanges: form.formState.isDirty,
+    // Discarding during a save would remove the avatar file that the profile is about to use.
+    hasChanges: form.formState.isDirty && !save.isPending,
     isSaving: save.isPending,
     submitForm: (onSaved?: () => void) => save.mutate(onSaved),
   };

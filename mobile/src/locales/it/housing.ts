@@ -75,7 +75,7 @@ export const housing: typeof english = {
   noListingsMessage: 'Qui compariranno gli alloggi che pubblica.',
   noOwnListingsMessage: 'Hai una stanza libera o parti per un semestre?',
   safetyTitle: 'Mai pagare prima della visita',
-  safetyMessage: 'Prima visita e firma il contratto, poi la cauzione.',
+  safetyMessage: 'Prima la visita e il contratto, poi la cauzione.',
   messagePoster: 'Scrivi a chi affitta',
   markTaken: 'Segna affittato',
   reopen: 'Riapri annuncio',

@@ -50,18 +50,45 @@ test('bad input and a failed upload save nothing and lose nothing', async ({ ope
   await setMediaFaults({ failureCount: 1 });
   await fillListingEditor(page, { title: TITLE, price: '12,5,0' });
   await page.getByRole('radio', { name: 'Takeover' }).click();
+  await expect(getText(page, /The upload failed/)).toBeVisible();
+  await getField(page, 'Flatmates').click();
+  await expect(getButton(page, 'Retry upload')).not.toBeInViewport();
   await getButton(page, 'Save').click();
   await expect(getText(page, /That isn’t an amount/)).toBeVisible();
   await expect(getText(page, 'A takeover needs an end date.')).toBeVisible();
-  await expect(getText(page, /The upload failed/)).toBeVisible();
+  await expect(getButton(page, 'Retry upload')).toBeInViewport({ ratio: 1 });
   expect((await db.collection('housingListings').get()).size).toBe(0);
 
   await page.getByRole('radio', { name: 'Flat' }).click();
+  await expect(getText(page, 'A takeover needs an end date.')).toBeHidden();
   await getField(page, 'Price per month').fill('1.200');
   await getButton(page, 'Retry upload').click();
   await saveListing(page);
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   expect(await fetchOnlyListing()).toMatchObject({ title: TITLE, priceMonthly: 1200 });
+});
+
+test('a pending upload delays no error, and a save that outlives the editor closes no other screen', async ({
+  openStudent,
+}) => {
+  const { page } = await openStudent('Anna');
+  let resumeUploads;
+  const uploadGate = new Promise((resolve) => (resumeUploads = resolve));
+  await page.route('**/createMediaUpload', (route) => uploadGate.then(() => route.continue()));
+  await fillListingEditor(page, { title: 'Room' });
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await getField(page, 'Flatmates').click();
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Use at least 5 characters.')).toBeInViewport();
+
+  await getField(page, 'Title').fill('Room with a desk');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Profile');
+  await expect(getText(page, 'No listings')).toBeVisible();
+  resumeUploads();
+  await expectLoadedImage(page.getByRole('link', { name: 'Room with a desk' }));
+  await expect(page).toHaveURL('/profile');
 });
 
 test('a draft survives a restart, cannot be saved offline, and takes its files when discarded', async ({
@@ -112,11 +139,16 @@ test('a date is the same day in every time zone', async ({ openStudent, openDevi
   expect((await fetchOnlyListing()).availableFrom).toBe('2027-09-01');
 });
 
-test('the owner marks a listing taken, reopens it and deletes it', async ({ openStudent }) => {
+test('the owner marks a listing taken, reopens it with its draft intact, and deletes it', async ({
+  openStudent,
+}) => {
   const { page } = await openStudent('Anna');
   await fillListingEditor(page, { title: TITLE });
   await saveListing(page);
   const { photos } = await fetchOnlyListing();
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Description').fill('An unsaved description');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Mark taken').click();
   await expect(getButton(page, 'Reopen listing')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -126,6 +158,9 @@ test('the owner marks a listing taken, reopens it and deletes it', async ({ open
   await page.getByRole('link', { name: /Taken/ }).click();
   await getButton(page, 'Reopen listing').click();
   await expect(getButton(page, 'Mark taken')).toBeVisible();
+  await getButton(page, 'Edit').click();
+  await expect(getField(page, 'Description')).toHaveValue('An unsaved description');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Delete').click();
   await expect(page.getByRole('dialog')).toContainText(TITLE);
   await confirmDialog(page, 'Delete');

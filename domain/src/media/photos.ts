@@ -27,10 +27,7 @@ export function createPhotosInputSchema({ min, max }: Bounds) {
     v.custom<DraftPhoto[]>(Array.isArray),
     v.minLength(min, encodeIssue('media.validation.photoRequired')),
     v.maxLength(max, encodeIssue('media.validation.tooManyPhotos', { max })),
-    v.check(
-      (photos) => photos.every((photo) => photo.url !== null),
-      encodeIssue('media.validation.uploadsIncomplete'),
-    ),
+    v.check((photos) => photos.every((photo) => photo.url !== null)),
     v.transform((photos) => photos.flatMap((photo) => photo.url ?? [])),
   );
 }

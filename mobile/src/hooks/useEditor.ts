@@ -3,22 +3,24 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import { deleteDraft, loadDraft, saveDraft } from '../storage/draftStorage';
 import { confirmDiscard } from '../utils/confirmDiscard';
+import { applyChangedFields, getChangedFields } from '../utils/draftChanges';
 import { navigateBack } from '../utils/navigation';
 import { showErrorToast, showToast } from '../utils/toast';
 import { useUserId } from './auth/useUserId';
 import { usePhotoUploads } from './media/usePhotoUploads';
 import { useSchemaForm } from './useSchemaForm';
 
-type Draft<Values> = { recordId: string; recordVersion: number | null; values: Values };
+/** Holds only the changed fields, so that it still applies after another write to the record. */
+type Draft<Values> = { recordId: string; values: Partial<Values> };
 
 type EditorOptions<Values, Content> = {
   /** Names the draft, for example `listing`. */
   kind: string;
-  /** The record being edited, or null for a new one. A draft of another version is ignored. */
-  record: { id: string; updatedAt: number } | null;
+  /** The record being edited, or null for a new one. */
+  record: { id: string } | null;
   schema: v.GenericSchema<Values, Content>;
   initialValues: Values;
   maxPhotoCount: number;
@@ -31,21 +33,21 @@ type EditorOptions<Values, Content> = {
 export function useEditor<Values extends { photos: DraftPhoto[] }, Content>(
   options: EditorOptions<Values, Content>,
 ) {
-  const { kind, record, initialValues } = options;
+  const { kind, record, schema } = options;
   const { t } = useTranslation();
   const userId = useUserId();
-  const form = useSchemaForm(options.schema, initialValues);
+  const [initialValues] = useState(options.initialValues);
+  // EditorLayout scrolls to the first error, which may be above the first invalid text input.
+  const form = useSchemaForm(schema, initialValues, { shouldFocusError: false });
   const uploads = usePhotoUploads(form, options.maxPhotoCount, options.audience);
   const draftName = `${kind}/${record?.id ?? 'new'}`;
-  const recordVersion = record?.updatedAt ?? null;
   // The id is fixed before the first save, so a repeated save cannot make a second record.
   const [session, setSession] = useState<{ recordId: string; isRestored: boolean }>();
   const isClosed = useRef(false);
 
-  const restoreDraft = useEffectEvent((stored: Draft<Values> | null) => {
-    const draft = stored?.recordVersion === recordVersion ? stored : null;
+  const restoreDraft = useEffectEvent((draft: Draft<Values> | null) => {
     if (draft) {
-      form.reset({ ...initialValues, ...draft.values }, { keepDefaultValues: true });
+      form.reset(applyChangedFields(draft.values, initialValues), { keepDefaultValues: true });
       uploads.restartUploads();
     }
     setSession({ recordId: draft?.recordId ?? record?.id ?? randomUUID(), isRestored: !!draft });
@@ -63,11 +65,14 @@ export function useEditor<Values extends { photos: DraftPhoto[] }, Content>(
       formState: { values: true },
       callback({ values }) {
         if (isClosed.current) return;
-        const draft: Draft<Values> = { recordId: session.recordId, recordVersion, values };
+        const draft: Draft<Values> = {
+          recordId: session.recordId,
+          values: getChangedFields(values, initialValues),
+        };
         saveDraft(userId, draftName, draft).catch(showErrorToast);
       },
     });
-  }, [form, userId, draftName, session, recordVersion]);
+  }, [form, userId, draftName, session, initialValues]);
 
   async function closeDraft() {
     isClosed.current = true;
@@ -76,7 +81,9 @@ export function useEditor<Values extends { photos: DraftPhoto[] }, Content>(
 
   const save = useMutation({
     async mutationFn(recordId: string) {
-      await uploads.waitForUploads();
+      // An error in another field is reported without waiting for the uploads.
+      const { issues = [] } = v.safeParse(schema, form.getValues());
+      if (issues.every((issue) => v.getDotPath(issue) === 'photos')) await uploads.waitForUploads();
       await form.handleSubmit(
         async (content) => {
           await options.saveRecord(recordId, content);
@@ -104,6 +111,7 @@ export function useEditor<Values extends { photos: DraftPhoto[] }, Content>(
     isRestored: session?.isRestored ?? false,
     hasChanges: form.formState.isDirty || (session?.isRestored ?? false),
     isSaving: save.isPending,
+    submitCount: form.formState.submitCount,
     submitForm: () => session && save.mutate(session.recordId),
     discardDraft,
   };

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
 
@@ -6,11 +7,25 @@ import type * as v from 'valibot';
 export function useSchemaForm<Values extends FieldValues, Output>(
   schema: v.GenericSchema<Values, Output>,
   initialValues: NoInfer<Values>,
+  { shouldFocusError = true } = {},
 ) {
-  return useForm<Values, unknown, Output>({
+  const form = useForm<Values, unknown, Output>({
     resolver: valibotResolver(schema),
     // Otherwise the resolver skips the cross-field checks while any one field is invalid.
     criteriaMode: 'all',
     defaultValues: initialValues as DefaultValues<Values>,
+    shouldFocusError,
   });
+  // The library revalidates only the changed field, which leaves a cross-field error on another.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ isSubmitted, name }) {
+          if (isSubmitted && name) void form.trigger();
+        },
+      }),
+    [form],
+  );
+  return form;
 }

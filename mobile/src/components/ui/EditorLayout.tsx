@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EditorState } from '../../hooks/useEditor';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
@@ -26,7 +27,6 @@ export function EditorLayout({ title, submitLabel, editor, children }: Props) {
   );
   return (
     <Screen
-      isScrollable
       header={<ScreenHeader title={title} actions={discardButton} />}
       footer={
         <SubmitButton
@@ -36,10 +36,16 @@ export function EditorLayout({ title, submitLabel, editor, children }: Props) {
         />
       }
     >
-      {editor.isRestored && (
-        <Notice variant="neutral" icon="document-text-outline" title={t('editor.draftRestored')} />
-      )}
-      {editor.isReady && children}
+      <FormScrollView submitCount={editor.submitCount}>
+        {editor.isRestored && (
+          <Notice
+            variant="neutral"
+            icon="document-text-outline"
+            title={t('editor.draftRestored')}
+          />
+        )}
+        {editor.isReady && children}
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from './AppText';
-import { Column, Row } from './Flex';
+import { Row } from './Flex';
+import { InvalidFieldContext } from './FormScrollView';
 
 export type FieldProps = Readonly<{ label: string; hint?: string; error?: string }>;
 
@@ -8,8 +10,14 @@ type Props = FieldProps & Readonly<{ counter?: string; children: ReactNode }>;
 
 /** The label above a control, and its error or hint below. */
 export function Field({ label, hint, error, counter, children }: Props) {
+  const viewRef = useRef<View>(null);
+  const registerInvalidField = use(InvalidFieldContext);
+  useEffect(
+    () => (error && viewRef.current ? registerInvalidField?.(viewRef.current) : undefined),
+    [error, registerInvalidField],
+  );
   return (
-    <Column gap={4}>
+    <View ref={viewRef} style={{ gap: 4 }}>
       <Row gap={8}>
         <AppText variant="label" color="textMuted" grow>
           {label}
@@ -31,6 +39,6 @@ export function Field({ label, hint, error, counter, children }: Props) {
           {hint}
         </AppText>
       )}
-    </Column>
+    </View>
   );
 }

@@ -30,6 +30,5 @@ export const media = {
     videoUnreadable: 'We can’t read that video. Choose an MP4 or MOV file that plays.',
     photoRequired: 'Add at least one photo.',
     tooManyPhotos: 'Use at most {{max}} photos.',
-    uploadsIncomplete: 'The photos haven’t finished uploading.',
   },
 };

@@ -34,6 +34,5 @@ export const media: typeof english = {
     videoUnreadable: 'Non riusciamo a leggere il video. Scegli un file MP4 o MOV che si apra.',
     photoRequired: 'Aggiungi almeno una foto.',
     tooManyPhotos: 'Usa al massimo {{max}} foto.',
-    uploadsIncomplete: 'Le foto non sono ancora state caricate.',
   },
 };

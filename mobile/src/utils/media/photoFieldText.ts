@@ -20,5 +20,7 @@ export function getPhotoSourceActions({ addPhotos }: PhotoUploads): MenuAction[]
 
 export function getPhotoErrorMessage({ photos, states, validationMessage }: PhotoUploads) {
   const uploadError = photos.map(({ id }) => states[id]?.error).find(Boolean);
-  return uploadError ? getErrorMessage(uploadError) : getIssueMessage(validationMessage);
+  if (uploadError) return getErrorMessage(uploadError);
+  // An upload in progress fails validation, but is nothing that the user has to correct.
+  return photos.some(({ url }) => url === null) ? undefined : getIssueMessage(validationMessage);
 }

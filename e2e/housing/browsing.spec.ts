@@ -18,8 +18,10 @@ test('city, areas, order and paging', async ({ openStudent }) => {
     city: 'cassino',
     area: 'cassino-centro',
   });
+  // Two owners, so that neither exceeds the daily limit on listings.
+  const ownerIds = [ownerId, (await createStudent('Carla')).id];
   for (let index = 0; index < 24; index++)
-    await createListing(ownerId, { photos, title: `Room number ${index}` });
+    await createListing(ownerIds[index % 2], { photos, title: `Room number ${index}` });
   const { page } = await openStudent('Bruno');
   const cards = page.getByRole('link');
   await expect(cards.first()).toContainText('Room number 23');

@@ -3,6 +3,7 @@ import { useMeetingReminders } from '../../hooks/chat/useMeetingReminders';
 import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
 import { useLocalNotifications } from '../../hooks/notifications/useLocalNotifications';
 import { useLocaleSync } from '../../hooks/profile/useLocaleSync';
+import { STACK_PROPS } from './navigatorProps';
 
 /** The signed-in screens, with the background work that runs on all of them. */
 export function HomeStack() {
@@ -10,5 +11,5 @@ export function HomeStack() {
   useOutboxDelivery();
   useLocalNotifications();
   useMeetingReminders();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack {...STACK_PROPS} />;
 }

@@ -41,5 +41,15 @@ test('Flashes and their comments leave the cache at expiresAt by the stored cloc
   expect(listCachedPostIds()).toEqual(['live', 'vibe']);
   act(() => jest.advanceTimersByTime(1));
   expect(listCachedPostIds()).toEqual(['vibe']);
+
+  // Late snapshots of the list and of the record.
+  for (const [queryKey, data] of [
+    [FLASHES_KEY, flashes],
+    [getRecordKey(POSTS_KEY, 'live'), flashes[1]],
+  ]) {
+    client.setQueryData(queryKey, data);
+    act(() => jest.advanceTimersByTime(1));
+    expect(listCachedPostIds()).toEqual(['vibe']);
+  }
   expect(fetchClockOffset).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { getNextExpiryTime, isPostExpired, type Post } from '@cortile/domain';
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { findListRow, getRecordKey, replaceListRow } from '../listCache';
 
 export const POSTS_KEY = ['posts'] as const;
@@ -24,6 +24,15 @@ export function removeCachedPost(queryClient: QueryClient, postId: string): void
   );
   queryClient.setQueryData(getRecordKey(POSTS_KEY, postId), null);
   queryClient.removeQueries({ queryKey: getCommentsKey(postId) });
+}
+
+/** Calls `onWrite` after each write to a query that can hold a Flash. */
+export function subscribeToFlashWrites(queryClient: QueryClient, onWrite: () => void) {
+  const queryKeys = [FLASHES_KEY, getRecordKey(POSTS_KEY)];
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated') return;
+    if (queryKeys.some((queryKey) => matchQuery({ queryKey }, event.query))) onWrite();
+  });
 }
 
 /** Returns the time at which the next cached Flash expires, or `Infinity`. */

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@cortile/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsAppActive } from '../useIsAppActive';
-import { removeExpiredFlashes, removeOrphanedComments } from './postCache';
+import { removeExpiredFlashes, removeOrphanedComments, subscribeToFlashWrites } from './postCache';
 import { useClockOffset } from './useServerTime';
 
 /** Removes each Flash from the cache, and so from the device's storage, when it expires. */
@@ -15,15 +15,23 @@ export function useFlashEviction(): void {
   useEffect(() => {
     // An uncorrected clock that runs fast would remove Flashes that are still live.
     if (!isAppActive || offsetMs === undefined) return undefined;
-    let timeout: ReturnType<typeof setTimeout>;
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const scheduleEviction = (delayMs: number) => {
+      clearTimeout(timeout);
+      timeout = setTimeout(evictFlashes, delayMs);
+    };
     const evictFlashes = () => {
       const now = Date.now() + offsetMs;
       const nextExpiryTime = removeExpiredFlashes(queryClient, now);
       removeOrphanedComments(queryClient);
-      // A Flash that is cached later can expire before `nextExpiryTime`.
-      timeout = setTimeout(evictFlashes, Math.min(nextExpiryTime - now, MINUTE_MS));
+      scheduleEviction(Math.min(nextExpiryTime - now, MINUTE_MS));
     };
     evictFlashes();
-    return () => clearTimeout(timeout);
+    // A listener's late snapshot can write an evicted Flash back.
+    const unsubscribe = subscribeToFlashWrites(queryClient, () => scheduleEviction(0));
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
   }, [queryClient, isAppActive, offsetMs]);
 }

@@ -53,7 +53,7 @@ export function PhotoTile({ photo, index, uploads }: Props) {
       {upload && (
         <View style={styles.overlay}>
           {upload.error ? (
-            <Row gap={4}>
+            <Row gap={2}>
               <IconButton
                 icon="refresh"
                 label={t('media.retryUpload')}

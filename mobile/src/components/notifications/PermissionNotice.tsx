@@ -14,6 +14,7 @@ export function PermissionNotice({ isRefused, onRequest }: Props) {
       : [{ label: t('media.permission.openSettings'), onPress: () => Linking.openSettings() }];
   return (
     <Notice
+      variant="neutral"
       icon="notifications-off-outline"
       title={t('notifications.permission.title')}
       message={t(`notifications.permission.${isRefused ? 'refusedMessage' : 'message'}`)}

@@ -16,8 +16,16 @@ export function ProfileFields({
   const universities = useUniversities();
   const city = useWatch({ control: form.control, name: 'city' });
   const universityOptions = [...(universities.data ?? [])]
-    .sort((first, second) => Number(second.city === city) - Number(first.city === city))
-    .map(({ id, name, shortName }) => ({ value: id, label: shortName, description: name }));
+    .sort(
+      (first, second) =>
+        Number(second.city === city) - Number(first.city === city) ||
+        first.shortName.localeCompare(second.shortName),
+    )
+    .map(({ id, name, shortName }) => ({
+      value: id,
+      label: shortName,
+      description: name === shortName ? undefined : name,
+    }));
   return (
     <>
       <AvatarField uploads={uploads} />

@@ -17,7 +17,9 @@ export function UserSummary({ userId, isLarge }: Props) {
   // Anyone can pick a university, so it is shown only when an address proves it.
   const facts = profile && [
     profile.verified ? university?.shortName : t('profile.notVerified'),
-    t('profile.joined', { date: formatDate(profile.createdAt, 'monthYear') }),
+    t('profile.joined', {
+      date: formatDate(profile.createdAt, 'monthYear').replace(' ', '\u00A0'),
+    }),
   ];
   const content = (
     <>

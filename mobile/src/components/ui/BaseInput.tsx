@@ -12,7 +12,7 @@ export function BaseInput({ style, ...props }: BaseInputProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return createElement(use(InputComponentContext), {
-    placeholderTextColor: colors.textMuted,
+    placeholderTextColor: colors.placeholder,
     ...props,
     style: [styles.input, props.multiline && styles.multiline, style],
   });

@@ -8,7 +8,7 @@ export function CountBadge({ count, maxCount = 9 }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <AppText variant="captionBold" color="onAction" maxFontSizeMultiplier={1.3}>
+      <AppText variant="captionBold" color="background" maxFontSizeMultiplier={1.3}>
         {count > maxCount ? `${maxCount}+` : count}
       </AppText>
     </View>

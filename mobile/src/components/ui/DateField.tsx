@@ -1,12 +1,11 @@
-import { toCalendarDate, toLocalDate, type CalendarDate } from '@cortile/domain';
+import type { CalendarDate } from '@cortile/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
 import { formatCalendarDate } from '../../utils/format';
+import { DateSheet, type DateRange } from './DateSheet';
 import { Field, type FieldProps } from './Field';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
-import { PaperScope } from './PaperScope';
 import { PickerButton } from './PickerButton';
 
 export type DateFieldProps = FieldProps &
@@ -15,8 +14,7 @@ export type DateFieldProps = FieldProps &
     onChange: (value: CalendarDate | null) => void;
     placeholder?: string;
     isClearable?: boolean;
-    /** The selectable dates, inclusive. */
-    range?: { min: CalendarDate; max: CalendarDate };
+    range?: DateRange;
   }>;
 
 export function DateField({
@@ -27,13 +25,8 @@ export function DateField({
   range,
   ...field
 }: DateFieldProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-
-  function handleSelect({ date }: { date: Date | undefined }) {
-    setIsOpen(false);
-    if (date) onChange(toCalendarDate(date));
-  }
 
   return (
     <Field {...field}>
@@ -58,25 +51,13 @@ export function DateField({
         )}
       </Row>
       {isOpen && (
-        <PaperScope>
-          <DatePickerModal
-            visible
-            mode="single"
-            locale={i18n.language}
-            label={field.label}
-            date={value ? toLocalDate(value) : undefined}
-            validRange={
-              range && { startDate: toLocalDate(range.min), endDate: toLocalDate(range.max) }
-            }
-            startYear={2020}
-            endYear={2099}
-            startWeekOnMonday
-            allowEditing={false}
-            onChange={handleSelect}
-            onConfirm={handleSelect}
-            onDismiss={() => setIsOpen(false)}
-          />
-        </PaperScope>
+        <DateSheet
+          title={field.label}
+          value={value}
+          range={range}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

@@ -25,7 +25,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <AppText color="textMuted" align="center">
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { SearchBar } from './SearchBar';
 export const MIN_SEARCHABLE_OPTIONS = 8;
 
 const ICONS = {
-  radio: { checked: 'radio-button-on', unchecked: 'radio-button-off' },
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
 } as const;
 

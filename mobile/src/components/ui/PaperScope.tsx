@@ -1,24 +1,16 @@
 import type { ReactNode } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, PaperProvider } from 'react-native-paper';
 import { enGB, it, registerTranslation } from 'react-native-paper-dates';
-import { FONTS, PALETTES, useTheme, type ColorScheme } from '../../styles/theme';
+import { TYPOGRAPHY, useTheme, type Colors } from '../../styles/theme';
 import type { IconName } from '../../types/ui';
 
 registerTranslation('en', enGB);
 registerTranslation('it', it);
 
 const ICON_BY_PAPER_NAME: Partial<Record<string, IconName>> = {
-  calendar: 'calendar-outline',
-  'chevron-down': 'chevron-down',
   'chevron-left': 'chevron-back',
   'chevron-right': 'chevron-forward',
-  'chevron-up': 'chevron-up',
-  'clock-outline': 'time-outline',
-  close: 'close',
-  'keyboard-outline': 'keypad-outline',
-  'menu-down': 'chevron-down',
   'menu-up': 'chevron-up',
 };
 
@@ -27,42 +19,43 @@ const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
     <Ionicons
       aria-hidden
-      name={ICON_BY_PAPER_NAME[name] ?? 'create-outline'}
+      name={ICON_BY_PAPER_NAME[name] ?? 'chevron-down'}
       size={size}
       color={color}
     />
   ),
 };
 
-function buildPaperTheme(colorScheme: ColorScheme) {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const colors = PALETTES[colorScheme].default;
+// The variants of the calendar's days, years and month title. The font family sets the weight.
+const PAPER_FONTS = configureFonts({
+  config: {
+    bodySmall: TYPOGRAPHY.body,
+    bodyLarge: TYPOGRAPHY.body,
+    titleSmall: { ...TYPOGRAPHY.cardTitle, fontWeight: '400' },
+  },
+});
+
+function buildPaperTheme(colors: Colors) {
   return {
-    ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
+    ...MD3DarkTheme,
+    fonts: PAPER_FONTS,
     colors: {
-      ...baseTheme.colors,
-      primary: colors.accentText,
-      onPrimary: colors.surface,
-      primaryContainer: colors.primary,
-      onPrimaryContainer: colors.onPrimary,
-      surface: colors.surface,
-      surfaceVariant: colors.surfaceMuted,
+      ...MD3DarkTheme.colors,
+      primary: colors.action,
+      onPrimary: colors.onAction,
       onSurface: colors.text,
-      onSurfaceVariant: colors.textMuted,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
+      onSurfaceVariant: colors.text,
+      elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.background },
     },
   };
 }
 
-/** Themes Paper's modal pickers. It takes no space in the layout. */
+/** Themes Paper's calendar for a sheet, which is a dark surface in both colour schemes. */
 export function PaperScope({ children }: Readonly<{ children: ReactNode }>) {
-  const { colorScheme } = useTheme();
+  const { colors } = useTheme();
   return (
-    <View style={{ position: 'absolute' }}>
-      <PaperProvider theme={buildPaperTheme(colorScheme)} settings={PAPER_SETTINGS}>
-        {children}
-      </PaperProvider>
-    </View>
+    <PaperProvider theme={buildPaperTheme(colors)} settings={PAPER_SETTINGS}>
+      {children}
+    </PaperProvider>
   );
 }

@@ -23,7 +23,7 @@ export function PickerButton({ label, valueText, placeholder, icon, isInvalid, o
       onPress={onPress}
       style={[styles.box, isInvalid && styles.invalid]}
     >
-      <AppText color={valueText ? 'text' : 'textMuted'} grow>
+      <AppText color={valueText ? 'text' : 'placeholder'} grow>
         {text}
       </AppText>
       <Icon name={icon} size={20} color="textMuted" />

@@ -55,7 +55,7 @@ export function SearchButton({
       style={styles.bar}
     >
       <Icon name="search-outline" size={20} color="textMuted" />
-      <AppText color={value ? 'text' : 'textMuted'} numberOfLines={1}>
+      <AppText color={value ? 'text' : 'placeholder'} numberOfLines={1}>
         {value || placeholder}
       </AppText>
       <View />

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ComponentType, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -29,6 +29,9 @@ const SheetInput = (
   Platform.OS === 'web' ? TextInput : BottomSheetTextInput
 ) as ComponentType<BaseInputProps>;
 
+/** Through this, a nested sheet hides the sheet beneath it from screen readers. */
+const ParentSheetContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 // The library's own handle and background announce themselves as sliders.
 function SheetHandle() {
   return <View style={useStyles().handle} />;
@@ -44,8 +47,22 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
   const styles = useStyles();
   const { insets } = useTheme();
   const { height } = useWindowDimensions();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(ParentSheetContext);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      aria-hidden={isCovered}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <BottomSheet
@@ -75,7 +92,9 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
                 </AppText>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </Row>
-              <InputComponentContext value={SheetInput}>{children}</InputComponentContext>
+              <InputComponentContext value={SheetInput}>
+                <ParentSheetContext value={setIsCovered}>{children}</ParentSheetContext>
+              </InputComponentContext>
             </ToneScope>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors }) => ({
   obsolete: { textDecorationLine: 'line-through' },
   banner: {
     marginHorizontal: GUTTER,
-    marginTop: 8,
+    marginVertical: 4,
     paddingLeft: 12,
     paddingVertical: 6,
     borderRadius: RADII.field,

@@ -20,6 +20,6 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  progress: { marginHorizontal: -12, marginVertical: 4 },
+  progress: { marginVertical: 4 },
   menuButton: { ...CENTERED, width: TOUCH_TARGET, height: TOUCH_TARGET },
 }));

@@ -2,5 +2,5 @@ import { createStyles } from '../createStyles';
 import { GUTTER } from '../theme';
 
 export const useStyles = createStyles(() => ({
-  container: { marginHorizontal: GUTTER, marginTop: 8 },
+  container: { marginHorizontal: GUTTER, marginVertical: 4 },
 }));

@@ -7,7 +7,7 @@ export const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     top: 12,
     left: 0,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderTopRightRadius: RADII.pill,
     borderBottomRightRadius: RADII.pill,

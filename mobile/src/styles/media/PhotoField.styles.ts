@@ -2,7 +2,14 @@ import { createStyles } from '../createStyles';
 import { CENTERED, FILL, RADII } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  tile: { width: 104, height: 104, borderRadius: RADII.field, overflow: 'hidden' },
+  // Three to a row on any phone.
+  tile: {
+    width: '31.4%',
+    maxWidth: 112,
+    aspectRatio: 1,
+    borderRadius: RADII.field,
+    overflow: 'hidden',
+  },
   addTile: {
     ...CENTERED,
     gap: 4,
@@ -13,6 +20,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   image: FILL,
-  coverTag: { position: 'absolute', top: 6, left: 6 },
-  overlay: { ...FILL, ...CENTERED, backgroundColor: colors.overlay },
+  coverTag: { position: 'absolute', top: 4, left: 4 },
+  overlay: { ...FILL, ...CENTERED, padding: 8, backgroundColor: colors.overlay },
 }));

@@ -2,14 +2,20 @@ import { createStyles } from '../createStyles';
 import { CENTERED, RADII, TOUCH_TARGET } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    borderRadius: RADII.pill,
+    outlineOffset: -1,
+  },
   chip: {
     ...CENTERED,
     flexDirection: 'row',
     gap: 6,
     minHeight: 38,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

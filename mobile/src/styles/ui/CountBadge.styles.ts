@@ -8,6 +8,6 @@ export const useStyles = createStyles(({ colors }) => ({
     minHeight: 20,
     paddingHorizontal: 5,
     borderRadius: RADII.pill,
-    backgroundColor: colors.action,
+    backgroundColor: colors.accentText,
   },
 }));

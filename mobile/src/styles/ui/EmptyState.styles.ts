@@ -2,12 +2,14 @@ import { createStyles } from '../createStyles';
 import { CENTERED, RADII } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  container: { ...CENTERED, flexGrow: 1, alignSelf: 'center', maxWidth: 400, gap: 12, padding: 24 },
+  container: { ...CENTERED, flexGrow: 1, alignSelf: 'center', maxWidth: 400, gap: 8, padding: 24 },
   icon: {
     ...CENTERED,
     width: 80,
     height: 80,
+    marginBottom: 8,
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  action: { minWidth: 160, marginTop: 12 },
 }));

@@ -10,10 +10,11 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 14,
     borderRadius: RADII.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accentText },
+  // A burgundy border would look like the red of an error.
+  focused: { borderColor: colors.text },
   invalid: { borderColor: colors.error },
   input: {
     ...TYPOGRAPHY.body,

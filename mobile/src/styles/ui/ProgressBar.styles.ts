@@ -5,7 +5,6 @@ export const useStyles = createStyles(({ colors }) => ({
   track: {
     alignSelf: 'stretch',
     height: 6,
-    marginHorizontal: 12,
     borderRadius: RADII.pill,
     backgroundColor: colors.scrim,
     overflow: 'hidden',

@@ -10,5 +10,5 @@ export const useStyles = createStyles(({ colors, insets }) => ({
   },
   tabs: { ...COLUMN, flexDirection: 'row' },
   tab: { ...CENTERED, flex: 1, gap: 2, minHeight: 58 },
-  badge: { position: 'absolute', top: 3, left: '54%' },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
 }));

@@ -59,6 +59,7 @@ const DARK_COLORS: Colors = {
   successContainer: '#12301F',
   onSuccessContainer: '#8FDDB0',
   error: '#FF9A90',
+  scrim: '#000000AA',
 };
 
 /** Remaps the semantic colours for a burgundy surface, so each primitive works on one unchanged. */

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { RADII } from '../../styles/theme';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { GRID_BREAKPOINT, RADII } from '../../styles/theme';
 import { TOOLBAR_HEIGHT, useStyles } from '../../styles/ui/DetailLayout.styles';
 import { Gallery } from '../media/Gallery';
 import { BackButton } from './BackButton';
@@ -18,6 +18,7 @@ type Props = Readonly<{
 /** A gallery with floating buttons, and the record's details beneath it. */
 export function DetailLayout({ photos, actions, footer, children }: Props) {
   const styles = useStyles();
+  const aspectRatio = useWindowDimensions().width < GRID_BREAKPOINT ? 4 / 3 : 16 / 9;
   const [bodyOffset, setBodyOffset] = useState(Infinity);
   // Over the text, the buttons need a bar behind them.
   const [isBodyUnderToolbar, setIsBodyUnderToolbar] = useState(false);
@@ -35,7 +36,7 @@ export function DetailLayout({ photos, actions, footer, children }: Props) {
         <View
           onLayout={({ nativeEvent }) => setBodyOffset(nativeEvent.layout.height - RADII.sheet)}
         >
-          <Gallery photos={photos} bottomInset={RADII.sheet} />
+          <Gallery photos={photos} aspectRatio={aspectRatio} bottomInset={RADII.sheet} />
         </View>
         <View style={styles.body}>
           <OfflineBanner />

@@ -1,9 +1,10 @@
 import { useStyles } from '../../styles/ui/ListRow.styles';
 import type { IconName } from '../../types/ui';
 import { AppText } from './AppText';
+import { Checkable } from './Checkable';
 import { Column } from './Flex';
 import { Icon } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './Touchable';
 
 type Props = TouchableProps &
   Readonly<{
@@ -22,7 +23,7 @@ export function ListRow({
 }: Props) {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={styles.row}>
+    <Checkable {...props} style={styles.row}>
       {icon && <Icon name={icon} color="accentText" />}
       <Column grow>
         <AppText>{label}</AppText>
@@ -33,6 +34,6 @@ export function ListRow({
         )}
       </Column>
       {trailingIcon && <Icon name={trailingIcon} size={20} color="textMuted" />}
-    </Touchable>
+    </Checkable>
   );
 }

@@ -4,9 +4,14 @@ import { BackButton } from './BackButton';
 import { Row } from './Flex';
 import { HeaderBar } from './HeaderBar';
 
-type Props = Readonly<{ title: string; actions?: ReactNode; isWide?: boolean }>;
+type Props = Readonly<{
+  title: string;
+  actions?: ReactNode;
+  isWide?: boolean;
+  children?: ReactNode;
+}>;
 
-export function ScreenHeader({ title, actions, isWide }: Props) {
+export function ScreenHeader({ title, actions, isWide, children }: Props) {
   return (
     <HeaderBar isWide={isWide}>
       <Row gap={12}>
@@ -16,6 +21,7 @@ export function ScreenHeader({ title, actions, isWide }: Props) {
         </AppText>
         {actions}
       </Row>
+      {children}
     </HeaderBar>
   );
 }

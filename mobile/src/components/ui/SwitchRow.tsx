@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStyles as useFieldStyles } from '../../styles/ui/Field.styles';
 import { useStyles } from '../../styles/ui/SwitchRow.styles';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Checkable } from './Checkable';
 
 type Props = Readonly<{
   label: string;
@@ -16,17 +16,17 @@ export function SwitchRow({ label, value, onChange, disabled }: Props) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   return (
-    <Touchable
+    <Checkable
       role="switch"
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={fieldStyles.box}
+      style={[fieldStyles.box, styles.row]}
     >
       <AppText grow>{label}</AppText>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <View style={[styles.thumb, value && styles.checkedThumb]} />
       </View>
-    </Touchable>
+    </Checkable>
   );
 }

@@ -2,13 +2,10 @@ import { buildReportTarget } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { PublicProfileContent } from '../../components/profile/PublicProfileContent';
 import { UserSummary } from '../../components/profile/UserSummary';
-import { AppText } from '../../components/ui/AppText';
-import { BackButton } from '../../components/ui/BackButton';
-import { Row } from '../../components/ui/Flex';
-import { HeaderBar } from '../../components/ui/HeaderBar';
 import { IconButton } from '../../components/ui/IconButton';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useSafetyActions } from '../../hooks/moderation/useSafetyActions';
 import { useFreshProfile } from '../../hooks/profile/useProfile';
 import { useRouteId } from '../../hooks/useRouteId';
@@ -28,18 +25,15 @@ export function PublicProfileScreen() {
     );
   }
   const header = (
-    <HeaderBar isWide>
-      <Row gap={8}>
-        <BackButton />
-        <AppText role="heading" variant="heading" numberOfLines={1} grow>
-          {t('tabs.profile')}
-        </AppText>
-        {actions.map((action) => (
-          <IconButton key={action.label} {...action} />
-        ))}
-      </Row>
+    <ScreenHeader
+      isWide
+      title={t('tabs.profile')}
+      actions={actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    >
       <UserSummary userId={userId} isLarge />
-    </HeaderBar>
+    </ScreenHeader>
   );
   return (
     <Screen header={header}>

@@ -8,6 +8,7 @@ export const useStyles = createStyles(({ colors, insets }) => ({
     paddingBottom: insets.bottom,
     backgroundColor: colors.primary,
   },
-  column: { ...COLUMN, flex: 1, gap: 12, padding: GUTTER },
+  // In a wider column, the square photo would push the note out of view.
+  column: { ...COLUMN, maxWidth: 440, flex: 1, gap: 12, padding: GUTTER },
   content: { flexGrow: 1, justifyContent: 'center', gap: 20 },
 }));

@@ -2,5 +2,5 @@ import { createStyles } from '../createStyles';
 import { COLUMN } from '../theme';
 
 export const useStyles = createStyles(() => ({
-  filters: { ...COLUMN, paddingTop: 12 },
+  filters: { ...COLUMN, paddingTop: 8 },
 }));

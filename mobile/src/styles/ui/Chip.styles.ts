@@ -7,7 +7,7 @@ export const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     borderRadius: RADII.pill,
-    outlineOffset: -1,
+    outlineOffset: -3,
   },
   chip: {
     ...CENTERED,

@@ -9,6 +9,8 @@ export const useStyles = createStyles(({ colors }) => ({
     gap: 12,
     padding: 20,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

@@ -2,7 +2,15 @@ import { createStyles } from '../createStyles';
 import { CENTERED, RADII } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  container: { ...CENTERED, flexGrow: 1, alignSelf: 'center', maxWidth: 400, gap: 8, padding: 24 },
+  container: {
+    ...CENTERED,
+    flexGrow: 1,
+    alignSelf: 'center',
+    maxWidth: 400,
+    gap: 8,
+    paddingHorizontal: 24,
+    paddingVertical: 32,
+  },
   icon: {
     ...CENTERED,
     width: 80,

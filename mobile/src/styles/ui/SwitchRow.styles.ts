@@ -2,6 +2,7 @@ import { createStyles } from '../createStyles';
 import { RADII } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
+  row: { borderColor: colors.border },
   track: {
     width: 46,
     height: 28,

@@ -50,7 +50,9 @@ export function setLaunchUrl(url) {
 /** Jest has no layout engine, so this gives every measured view the size of a phone's screen. */
 export function reportLayout() {
   const layout = { x: 0, y: 0, width: 390, height: 844 };
-  const views = getForeground().UNSAFE_queryAllByType('View');
+  const views = ['View', 'RCTScrollView'].flatMap((type) =>
+    getForeground().UNSAFE_queryAllByType(type),
+  );
   act(() =>
     views.forEach(({ props }) => props.onLayout?.({ nativeEvent: { layout }, persist() {} })),
   );

@@ -48,9 +48,10 @@ export function countDirectWrite(
         transaction.update(userReference, { [`rateLimitedUntil.${name}`]: windowEnd });
       }
     }
-    // Failed events are redelivered for up to a day.
     transaction.set(windowReference, {
-      writeKeys,
+      // Bounds the document's size. A write that is left out counts as the next one each time.
+      writeKeys: writeKeys.slice(0, 2 * maxCount),
+      // Failed events are redelivered for up to a day.
       expiresAt: Timestamp.fromMillis(windowEnd + DAY_MS),
     });
     return Math.max(0, writeKeys.indexOf(writeKey) + 1 - maxCount);

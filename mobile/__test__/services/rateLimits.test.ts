@@ -73,8 +73,12 @@ const DIRECT_WRITES = [
   },
 ];
 
+async function fetchWindow() {
+  return (await db.collection('rateLimits').orderBy('writeKeys').get()).docs[0];
+}
+
 async function addCountedWrites(count) {
-  const [window] = (await db.collection('rateLimits').orderBy('writeKeys').get()).docs;
+  const window = await fetchWindow();
   const storedKeys = window.get('writeKeys');
   const addedKeys = Array.from({ length: count }, (_, index) => String(storedKeys.length + index));
   await window.ref.update({ writeKeys: [...storedKeys, ...addedKeys] });
@@ -137,6 +141,21 @@ test('a backlog of events from several days is not a burst', async () => {
     );
     expect(await getData(path)).toMatchObject({ status: 'active' });
   }
+});
+
+test('a long burst is removed without growing the window document', async () => {
+  jest.replaceProperty(RATE_LIMITS.listings, 'maxCount', 1);
+  const statuses = [];
+  for (const id of IDS) {
+    const listing = buildListingDocument('student', { createdAt: DAY_MS });
+    const path = `housingListings/${id}`;
+    await functions.onListingWritten.run(
+      await captureWriteEvent(path, (reference) => reference.set(listing)),
+    );
+    statuses.push((await getData(path)).status);
+  }
+  expect(statuses).toEqual(['active', 'deleted', 'deleted', 'deleted']);
+  expect((await fetchWindow()).get('writeKeys')).toHaveLength(2);
 });
 
 test.each([

@@ -3,8 +3,9 @@ import { useStyles } from '../../styles/chat/MessageBody.styles';
 import type { AttachmentSource } from '../../types/chat';
 import { DraftPhotoImage } from '../media/DraftPhotoImage';
 import { MediaImage } from '../media/MediaImage';
+import { CachedThumbnail } from './CachedThumbnail';
 
-/** Key it by message. The local copy stays underneath, so a photo does not go blank when sent. */
+/** Key it by message. The device's copy stays underneath, for as long as the URL is not signed. */
 export function MessagePhoto({ source }: Readonly<{ source: AttachmentSource }>) {
   const styles = useStyles();
   const [localId] = useState('file' in source ? source.file.id : null);
@@ -13,6 +14,7 @@ export function MessagePhoto({ source }: Readonly<{ source: AttachmentSource }>)
       {localId !== null && (
         <DraftPhotoImage photo={{ source: 'local', id: localId, url: null }} style={styles.photo} />
       )}
+      {localId === null && 'mediaUrl' in source && <CachedThumbnail url={source.mediaUrl} />}
       {'mediaUrl' in source && <MediaImage url={source.mediaUrl} style={styles.photo} />}
     </>
   );

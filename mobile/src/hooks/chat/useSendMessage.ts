@@ -2,6 +2,7 @@ import { buildResponseId, MAX_VIDEO_DURATION_SEC } from '@cortile/domain';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import {
+  deleteAttachmentFile,
   importPhotoAttachment,
   importVideoAttachment,
   importVoiceAttachment,
@@ -36,7 +37,9 @@ export function useSendAttachments(conversationId: string) {
   const sendMessage = useSendMessage(conversationId);
   const { mutate, isPending } = useMutation({
     mutationFn: (importAttachment: () => Promise<LocalAttachment>) => importAttachment(),
-    onSuccess: (attachment) => sendMessage(attachment),
+    async onSuccess(attachment) {
+      if (!sendMessage(attachment)) await deleteAttachmentFile(attachment.file);
+    },
     // Mutations in one scope run serially, which keeps their order and one decoded file in memory.
     scope: { id: 'attachmentImport' },
   });

@@ -68,6 +68,17 @@ test('a read message causes no mail, and the next one gets its own 15 minutes', 
   expect(await runJobAt(25)).toHaveLength(1);
 });
 
+test('two crossing messages in one summary update remind both members', async () => {
+  const target = { contextType: 'none', recipientId: 'bruno' };
+  const conversationId = await createConversation(db, 'anna', target);
+  await db
+    .doc(`conversations/${conversationId}/messages/crossing`)
+    .set(buildMessageDocument(conversationId, 'crossing', 'anna', MESSAGE_TEXT, clock.now()));
+  await sendMessageAt(1);
+  const addresses = (await runJobAt(16)).map(({ to }) => to);
+  expect(addresses.sort()).toEqual(['anna@cortile.test', 'bruno@cortile.test']);
+});
+
 test('mails at most once in 6 hours, and never twice about one event', async () => {
   const { event } = await sendMessageAt(0);
   await notifyAnna();

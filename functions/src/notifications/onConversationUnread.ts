@@ -1,4 +1,4 @@
-import { getOtherMemberId, toRecordOrNull, type Conversation, type User } from '@cortile/domain';
+import { toRecordOrNull, type Conversation, type User } from '@cortile/domain';
 import { defineWriteTrigger } from '../common/defineTrigger';
 import { scheduleReminder } from './reminderSchedule';
 
@@ -6,15 +6,16 @@ export const onConversationUnread = defineWriteTrigger<Conversation>(
   'conversations/{conversationId}',
   async ({ db }, { before, after }) => {
     if (!after?.lastMessage || after.lastMessage.id === before?.lastMessage?.id) return;
-    const recipientId = getOtherMemberId(after, after.lastMessage.senderId);
-    if (!after.unreadByIds.includes(recipientId)) return;
-    await db.runTransaction(async (transaction) => {
-      const recipient = toRecordOrNull<User>(await transaction.get(db.doc(`users/${recipientId}`)));
-      if (!recipient) return;
-      await scheduleReminder(db, transaction, recipient, {
-        category: 'messages',
-        unreadAt: after.lastMessageAt,
+    // One summary update can cover messages from both members.
+    for (const memberId of after.unreadByIds) {
+      await db.runTransaction(async (transaction) => {
+        const member = toRecordOrNull<User>(await transaction.get(db.doc(`users/${memberId}`)));
+        if (!member) return;
+        await scheduleReminder(db, transaction, member, {
+          category: 'messages',
+          unreadAt: after.lastMessageAt,
+        });
       });
-    });
+    }
   },
 );

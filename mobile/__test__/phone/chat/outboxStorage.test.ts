@@ -25,6 +25,26 @@ test('two tabs keep each other’s entries, and neither restores one that the ot
   expect(await loadEntries('bruno')).toEqual([]);
 });
 
+test.each([
+  ['discarded', []],
+  ['replaced', [{ clientId: 'answer', content: 'declined' }]],
+])('a tab neither updates nor removes an entry that another tab %s', async (_name, expected) => {
+  const [firstTab, secondTab] = [createOutboxStorage('anna'), createOutboxStorage('anna')];
+  await firstTab.saveEntries(buildEntries('answer'));
+  await secondTab.loadEntries();
+  expect(await secondTab.isEntryRemoved('answer')).toBe(false);
+  expect(await secondTab.isEntryRemoved('unsaved')).toBe(false);
+
+  await firstTab.saveEntries([]);
+  jest.setSystemTime(2000);
+  await firstTab.saveEntries(expected);
+  expect(await secondTab.isEntryRemoved('answer')).toBe(true);
+  await secondTab.saveEntries([{ clientId: 'answer', status: 'failed' }]);
+  expect(await loadEntries()).toEqual(expected);
+  await secondTab.saveEntries([]);
+  expect(await loadEntries()).toEqual(expected);
+});
+
 test('the order survives an update and a clock that is set back', async () => {
   const storage = createOutboxStorage('anna');
   await storage.saveEntries(buildEntries('c'));

@@ -1,6 +1,6 @@
-import { AppError, MAX_UNSENT_COUNT } from '@cortile/domain';
+import { AppError, createRateLimitError, HOUR_MS, MAX_UNSENT_COUNT } from '@cortile/domain';
 import { writeMessage } from '../../../src/services/chat/messageService';
-import { getBackoffDelayMs, MAX_ATTEMPT_COUNT } from '../../../src/services/chat/outbox';
+import { getBackoffDelayMs, MAX_ATTEMPT_COUNT } from '../../../src/services/chat/retryPolicy';
 import {
   buildPhoto,
   buildText,
@@ -81,6 +81,31 @@ test('a message to a user who has blocked the sender fails without a retry', asy
   expect(write).toHaveBeenCalledTimes(1);
 });
 
+test('a rate-limited message fails at once with the limit, and Retry does not wait', async () => {
+  await db.doc('users/sender').update({ 'rateLimitedUntil.messages': Date.now() + HOUR_MS });
+  const write = jest.fn(writeMessage);
+  const outbox = await launchOutbox({ writeMessage: write });
+  await outbox.enqueueMessage(buildText(threadId, 'text'));
+  await waitForStatuses(outbox, 'failed');
+  expect(outbox.store.getState().entries[0].failure.details.reason).toBe('rateLimits.messages');
+  expect(write).toHaveBeenCalledTimes(1);
+
+  await db.doc('users/sender').update({ rateLimitedUntil: {} });
+  outbox.retryMessage('text');
+  await waitForStatuses(outbox, 'sent');
+});
+
+test('a rate-limited message is sent automatically when the window ends', async () => {
+  const upload = jest.fn(uploadFile).mockRejectedValueOnce(createRateLimitError('uploads', 1));
+  const outbox = await launchOutbox({ uploadFile: upload });
+  const failure = waitUntil(outbox, (statuses) => statuses.includes('failed'));
+  await outbox.enqueueMessage(buildPhoto(threadId, 'photo'));
+  await outbox.enqueueMessage(buildText(threadId, 'later'));
+  await failure;
+  await waitForStatuses(outbox, 'sent', 'sent');
+  expect(await fetchMessageIds(threadId)).toEqual(['photo', 'later']);
+});
+
 test("a queued message is never stored under the next account's sign-in", async () => {
   const outbox = await launchOutbox();
   harness.signInAs('recipient');
@@ -99,6 +124,22 @@ test('a message discarded during its upload is not sent', async () => {
   await outbox.enqueueMessage(buildPhoto(threadId, 'photo'));
   await outbox.enqueueMessage(buildText(threadId, 'text'));
   await waitForStatuses(outbox, 'sent');
+  expect(await fetchMessageIds(threadId)).toEqual(['text']);
+});
+
+test('a message that another tab discards before or during its upload is not sent', async () => {
+  const removedIds = new Set(['discarded']);
+  const outbox = await launchOutbox({
+    isEntryRemoved: async (clientId) => removedIds.has(clientId),
+    uploadFile: (file, envelope) => {
+      removedIds.add(envelope.clientId);
+      return uploadFile(file, envelope);
+    },
+  });
+  await outbox.enqueueMessage(buildText(threadId, 'discarded'));
+  await outbox.enqueueMessage(buildPhoto(threadId, 'photo'));
+  await outbox.enqueueMessage(buildText(threadId, 'text'));
+  await waitUntil(outbox, (statuses) => statuses.every((status) => status === 'sent'));
   expect(await fetchMessageIds(threadId)).toEqual(['text']);
 });
 

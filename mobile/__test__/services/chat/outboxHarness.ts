@@ -59,6 +59,7 @@ export function setUpOutbox() {
       saveEntries: async (entries) => {
         if (isAlive) storedJson = JSON.stringify(entries);
       },
+      isEntryRemoved: async () => false,
       onStorageError: (error) => {
         throw error;
       },

@@ -3,10 +3,7 @@ import type { ErrorCode, MessageContent, MessageEnvelope, ProgressListener } fro
 import type { LocalFile, OutboxEntry, OutgoingMessage } from '../../types/chat';
 import { toAppError } from '../../utils/toAppError';
 import { createOutboxQueue, type OutboxStorage } from './outboxQueue';
-
-export const MAX_ATTEMPT_COUNT = 4;
-const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
-const PERMANENT_CODES: ErrorCode[] = ['invalid_input', 'not_allowed', 'unreadable_file'];
+import { canRetry, getBackoffDelayMs } from './retryPolicy';
 
 /** `uploadFile` and `writeMessage` must be idempotent: a lost acknowledgement repeats them. */
 type OutboxOptions = OutboxStorage & {
@@ -19,18 +16,6 @@ type OutboxOptions = OutboxStorage & {
   writeMessage: (message: MessageEnvelope & MessageContent) => Promise<void>;
   getRetryDelayMs?: (failureCount: number) => number;
 };
-
-export function getBackoffDelayMs(failureCount: number): number {
-  return Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** (failureCount - 1));
-}
-
-/** An unreachable server is retried without limit, so that failure does not count as an attempt. */
-function canRetry(failureCodes: ErrorCode[]): boolean {
-  return (
-    !failureCodes.some((code) => PERMANENT_CODES.includes(code)) &&
-    failureCodes.filter((code) => code !== 'unavailable').length < MAX_ATTEMPT_COUNT
-  );
-}
 
 /**
  * Stores each message, then delivers it. Conversations are independent; within one, messages go out
@@ -45,8 +30,14 @@ export function createOutbox(options: OutboxOptions) {
   const attempts = new Map<string, { failureCodes: ErrorCode[]; mediaUrl?: string }>();
   let isRunning = false;
 
-  function releaseEntry({ clientId, content }: OutboxEntry): void {
+  function resetAttempts(clientId: string): void {
     attempts.delete(clientId);
+    clearTimeout(retryTimers.get(clientId));
+    retryTimers.delete(clientId);
+  }
+
+  function releaseEntry({ clientId, content }: OutboxEntry): void {
+    resetAttempts(clientId);
     if (!('file' in content)) return;
     // The file goes last, so that a crash cannot leave a stored entry without its file.
     queue
@@ -55,12 +46,41 @@ export function createOutbox(options: OutboxOptions) {
       .catch(options.onStorageError);
   }
 
-  function scheduleRetry(clientId: string, failureCount: number): void {
+  /** For a discarded message, and for a sent one once the thread has the server's copy. */
+  function removeMessages(clientIds: readonly string[]): void {
+    const removed = queue.getEntries().filter(({ clientId }) => clientIds.includes(clientId));
+    if (removed.length === 0) return;
+    queue.setEntries(queue.getEntries().filter((entry) => !removed.includes(entry)));
+    removed.forEach(releaseEntry);
+    void flushQueue();
+  }
+
+  function scheduleRetry(clientId: string, delayMs: number, retry: () => unknown): void {
     const timer = setTimeout(() => {
       retryTimers.delete(clientId);
-      void flushQueue();
-    }, getRetryDelayMs(failureCount));
+      retry();
+    }, delayMs);
     retryTimers.set(clientId, timer);
+  }
+
+  function handleFailure(clientId: string, failureCodes: ErrorCode[], error: unknown): void {
+    const { code, details } = toAppError(error);
+    failureCodes.push(code);
+    if (details.retryAfterSeconds) {
+      // A rate limit shows as a failure, which explains the wait, until its window ends.
+      scheduleRetry(clientId, details.retryAfterSeconds * SECOND_MS, () => retryMessage(clientId));
+    } else if (canRetry(failureCodes)) {
+      scheduleRetry(clientId, getRetryDelayMs(failureCodes.length), flushQueue);
+      return;
+    }
+    queue.updateEntry(clientId, { status: 'failed', failure: { code, details } });
+  }
+
+  /** Also drops an entry that another browser tab has sent or discarded. */
+  async function checkCancellation(clientId: string): Promise<boolean> {
+    const isRemoved = await options.isEntryRemoved(clientId).catch(options.onStorageError);
+    if (isRemoved) removeMessages([clientId]);
+    return !isRunning || !attempts.has(clientId);
   }
 
   async function deliverEntry(entry: OutboxEntry): Promise<void> {
@@ -68,25 +88,22 @@ export function createOutbox(options: OutboxOptions) {
     const envelope = { clientId, conversationId, senderId };
     const attempt = attempts.get(clientId) ?? { failureCodes: [] };
     attempts.set(clientId, attempt);
-    const isCancelled = () => !isRunning || !attempts.has(clientId);
+    if (await checkCancellation(clientId)) return;
     try {
       let { content } = entry;
       if ('file' in content) {
         const { file, ...metadata } = content;
         const setProgress = (progress?: number) => queue.setProgress(clientId, progress);
         attempt.mediaUrl ??= await uploadFile(file, envelope, setProgress).finally(setProgress);
-        if (isCancelled()) return;
+        if (await checkCancellation(clientId)) return;
         content = { ...metadata, mediaUrl: attempt.mediaUrl };
       }
       await writeMessage({ ...envelope, ...content });
       queue.updateEntry(clientId, { status: 'sent', content });
       releaseEntry(entry);
     } catch (error) {
-      if (isCancelled()) return;
-      const { code, details } = toAppError(error);
-      attempt.failureCodes.push(code);
-      if (canRetry(attempt.failureCodes)) scheduleRetry(clientId, attempt.failureCodes.length);
-      else queue.updateEntry(clientId, { status: 'failed', failure: { code, details } });
+      if (await checkCancellation(clientId)) return;
+      handleFailure(clientId, attempt.failureCodes, error);
     }
   }
 
@@ -108,7 +125,7 @@ export function createOutbox(options: OutboxOptions) {
   }
 
   function retryMessage(clientId: string): void {
-    attempts.delete(clientId);
+    resetAttempts(clientId);
     queue.updateEntry(clientId, { status: 'sending', failure: undefined });
     void flushQueue();
   }
@@ -116,6 +133,7 @@ export function createOutbox(options: OutboxOptions) {
   return {
     store: queue.store,
     retryMessage,
+    removeMessages,
     /** Throws when the outbox is full. The promise resolves once the message is stored. */
     enqueueMessage: (message: OutgoingMessage): Promise<void> => {
       // A response has a derived `clientId`, which a double press repeats.
@@ -130,14 +148,6 @@ export function createOutbox(options: OutboxOptions) {
       const entry: OutboxEntry = { ...message, status: 'sending', queuedAt: Date.now() };
       queue.setEntries([...queue.getEntries(), entry]);
       return flushQueue();
-    },
-    /** For a discarded message, and for a sent one once the thread has the server's copy. */
-    removeMessages: (clientIds: readonly string[]): void => {
-      const removed = queue.getEntries().filter(({ clientId }) => clientIds.includes(clientId));
-      if (removed.length === 0) return;
-      queue.setEntries(queue.getEntries().filter((entry) => !removed.includes(entry)));
-      removed.forEach(releaseEntry);
-      void flushQueue();
     },
     /** A new connection also retries the messages that had run out of attempts. */
     startDelivery: async (): Promise<void> => {

@@ -4,6 +4,8 @@ import type { OutboxEntry } from '../../types/chat';
 export type OutboxStorage = {
   loadEntries: () => Promise<OutboxEntry[]>;
   saveEntries: (entries: OutboxEntry[]) => Promise<void>;
+  /** Whether another instance has removed an entry that this one had loaded or saved. */
+  isEntryRemoved: (clientId: string) => Promise<boolean>;
   /** Delivery goes on from memory after a storage failure. */
   onStorageError: (error: unknown) => void;
 };

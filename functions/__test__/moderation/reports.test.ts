@@ -81,6 +81,15 @@ test('after Dismiss a late event changes nothing, and a new report counts from o
   });
 });
 
+test('the event of a deleted report opens no case and copies no file', async () => {
+  await backend.uploadFile('seller', 'public/seller/item.jpg');
+  const event = await backend.createReportEvent('anna', ITEM);
+  await db.doc('reports/anna_item_lamp').delete();
+  await functions.onReportCreated.run(event);
+  expect(await fetchCase(ITEM)).toBeUndefined();
+  expect(backend.listEvidenceKeys()).toEqual([]);
+});
+
 test('an owner appeals once, and each decision is recorded', async () => {
   await reportTarget(ITEM, ['anna']);
   await decideCase(ITEM, 'hide');

@@ -61,12 +61,13 @@ export async function addReportToCase(
   report: Report,
 ): Promise<void> {
   const { clock, db } = services;
+  // A late event must not reopen or recreate a case, or copy files that no case would delete.
+  if ((await db.doc(`reports/${report.id}`).get()).get('status') !== 'open') return;
   const snapshot = await captureSnapshot(services, report);
   await db.runTransaction(async (transaction) => {
     const caseDocument = await transaction.get(getCaseReference(db, report.caseId));
     const { docs } = await transaction.get(buildOpenReportQuery(db, report.caseId));
-    // A late event must not reopen the case that resolved its report.
-    if (caseDocument.exists && !docs.some(({ id }) => id === report.id)) return;
+    if (!docs.some(({ id }) => id === report.id)) return;
     const subjects = await readCaseSubjects(db, transaction, report);
 
     const ownerEmailHmac = subjects.owner && computeEmailHmac(services, subjects.owner.email);

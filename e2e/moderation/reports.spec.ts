@@ -3,8 +3,8 @@ import { buildCommentDocument } from '../../dev/seed/builders/post';
 import { seedPost } from '../support/feed';
 import { createStudent, db, expect, test } from '../support/fixtures';
 import { createListing } from '../support/housing';
-import { decideCase, openQueue, sendReport } from '../support/moderation';
-import { confirmDialog, getButton, getField, getText } from '../support/page';
+import { decideCase, openQueue, sendReport, waitUntilEvicted } from '../support/moderation';
+import { confirmDialog, getButton, getField, getText, waitUntilStored } from '../support/page';
 
 test('a scam warning leads to a report, a suspension, an appeal and its reversal', async ({
   openStudent,
@@ -73,12 +73,14 @@ test('posts, comments and profiles can be reported, and a blocked user leaves th
     .doc(`posts/${postId}/comments/first`)
     .set(buildCommentDocument(postId, commenter.id, { text: 'Cheap essays here' }));
   await page.goto(`/posts/${postId}`);
+  await waitUntilStored(page, 'Cheap essays here');
 
   await getButton(page, 'Comment options').click();
   await confirmDialog(page, 'Report');
   await sendReport(page, 'Spam');
   await confirmDialog(page, 'Block Carla');
   await expect(getText(page, 'Cheap essays here')).toBeHidden();
+  await waitUntilEvicted(page, 'Cheap essays here');
   await getButton(page, 'Post options').click();
   await confirmDialog(page, 'Report');
   await sendReport(page, 'Offensive');

@@ -18,3 +18,10 @@ export async function decideCase(page, actionName) {
   await confirmDialog(page, actionName);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+/** Waits until nothing in the device's storage matches `pattern`. */
+export function waitUntilEvicted(page, pattern) {
+  return expect
+    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage })))
+    .not.toMatch(pattern);
+}

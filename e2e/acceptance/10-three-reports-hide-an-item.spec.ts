@@ -53,7 +53,13 @@ test('three reports move an item from Market to the queue, where its appeal is d
   await expect(getText(page, 'Nothing to review')).toBeVisible();
 
   await reporterPage.reload();
-  await expect(reporterPage.getByRole('link', { name: 'Desk lamp' })).toBeVisible();
+  await reporterPage.getByRole('link', { name: 'Desk lamp' }).click();
+  await getButton(reporterPage, 'Report').click();
+  await expect(reporterPage.getByRole('dialog')).toContainText(
+    /already reported this.*doesn’t break the community rules/,
+  );
+  await confirmDialog(reporterPage, 'Done');
+  await getButton(reporterPage, 'Back').click();
   await getButton(reporterPage, 'Notifications, 1 unread').click();
   await reporterPage.getByRole('link', { name: 'We reviewed your report' }).click();
   await expect(

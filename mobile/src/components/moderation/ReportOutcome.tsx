@@ -1,3 +1,4 @@
+import type { Report } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useBlockAfterReport } from '../../hooks/moderation/useReport';
 import { AppText } from '../ui/AppText';
@@ -6,9 +7,14 @@ import { Notice } from '../ui/Notice';
 import { SubmitButton } from '../ui/SubmitButton';
 import { SheetError } from './SheetError';
 
-type Props = Readonly<{ outcome: 'sent' | 'duplicate'; ownerId: string; onClose: () => void }>;
+type Props = Readonly<{
+  outcome: 'sent' | 'duplicate';
+  status: Report['status'];
+  ownerId: string;
+  onClose: () => void;
+}>;
 
-export function ReportOutcome({ outcome, ownerId, onClose }: Props) {
+export function ReportOutcome({ outcome, status, ownerId, onClose }: Props) {
   const { t } = useTranslation();
   const { name, isBlocked, isBlocking, error, blockOwner } = useBlockAfterReport(ownerId, onClose);
   return (
@@ -17,7 +23,7 @@ export function ReportOutcome({ outcome, ownerId, onClose }: Props) {
         variant="success"
         icon="checkmark-circle"
         title={t(`moderation.report.outcomes.${outcome}`)}
-        message={t('moderation.report.statuses.open.message')}
+        message={t(`moderation.report.statuses.${status}.message`)}
       />
       {!isBlocked && (
         <>

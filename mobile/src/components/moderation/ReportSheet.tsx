@@ -10,11 +10,17 @@ import { SheetError } from './SheetError';
 
 export function ReportSheet({ target }: Readonly<{ target: ReportTarget }>) {
   const { t } = useTranslation();
-  const { form, error, outcome, isSending, sendReport, closeSheet } = useReportForm(target);
+  const { form, error, outcome, reportStatus, isSending, sendReport, closeSheet } =
+    useReportForm(target);
   return (
     <Sheet title={t(`moderation.report.titles.${target.targetType}`)} onClose={closeSheet}>
       {outcome ? (
-        <ReportOutcome outcome={outcome} ownerId={target.targetOwnerId} onClose={closeSheet} />
+        <ReportOutcome
+          outcome={outcome}
+          status={reportStatus}
+          ownerId={target.targetOwnerId}
+          onClose={closeSheet}
+        />
       ) : (
         <>
           <FormChipField

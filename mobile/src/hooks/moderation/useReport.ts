@@ -37,6 +37,7 @@ export function useReportForm(target: ReportTarget) {
     form,
     error,
     outcome: data ?? (earlierReport ? ('duplicate' as const) : null),
+    reportStatus: earlierReport?.status ?? 'open',
     isSending: isPending,
     sendReport: form.handleSubmit((content) => mutate(content)),
     closeSheet: () => closeReportSheet(caseId, form.getValues()),

@@ -13,8 +13,6 @@ export function CaseList({ filter }: Readonly<{ filter: CaseFilter }>) {
   const cases = useCases(filter);
   return (
     <PagedList
-      // In a browser, a FlashList that was emptied behind another screen draws no later rows.
-      key={String(!cases.data?.length)}
       list={cases}
       renderRow={renderCaseRow}
       rowHeight={124}

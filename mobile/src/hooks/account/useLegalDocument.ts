@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   NOTIFICATION_RETENTION_DAYS,
   OFFER_LIFETIME_MS,
+  SIGN_UP_RETENTION_DAYS,
   UNUSED_UPLOAD_LIFETIME_MS,
 } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ const RETENTION_PERIODS = {
   codeMinutes: CODE_LIFETIME_MS / MINUTE_MS,
   notificationDays: NOTIFICATION_RETENTION_DAYS,
   offerDays: OFFER_LIFETIME_MS / DAY_MS,
+  signUpDays: SIGN_UP_RETENTION_DAYS,
   uploadDays: UNUSED_UPLOAD_LIFETIME_MS / DAY_MS,
 };
 

@@ -53,7 +53,7 @@ export const privacy = {
       title: 'How long we keep it',
       paragraphs: [
         'Most things stay until you delete them or your account. Others expire, and a daily cleanup erases them:',
-        'Codes after {{codeMinutes}} minutes. Flashes after 24 hours. Offers that weren’t accepted after {{offerDays}} days. Uploads that you never posted after {{uploadDays}} days. Notifications after {{notificationDays}} days. Counters against abuse, filed under a fingerprint of your account, email or IP address, after two days at most.',
+        'Codes after {{codeMinutes}} minutes. Your email address after {{signUpDays}} days, if you never set up a profile. Flashes after 24 hours. Offers that weren’t accepted after {{offerDays}} days. Uploads that you never posted after {{uploadDays}} days. Notifications after {{notificationDays}} days. Counters against abuse, filed under a fingerprint of your account, email or IP address, after two days at most.',
         'A copy of reported content stays until 30 days after its case is closed, even if you delete the original. The record of the decision stays as long as the author’s account.',
         'Erased data can remain in database backups for another 14 days.',
       ],

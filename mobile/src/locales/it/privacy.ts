@@ -53,7 +53,7 @@ export const privacy: typeof english = {
       title: 'Per quanto tempo',
       paragraphs: [
         'Quasi tutto resta finché non lo elimini o non elimini l’account. Il resto scade e una pulizia giornaliera lo cancella:',
-        'I codici dopo {{codeMinutes}} minuti. I Flash dopo 24 ore. Le offerte non accettate dopo {{offerDays}} giorni. I file caricati e mai pubblicati dopo {{uploadDays}} giorni. Le notifiche dopo {{notificationDays}} giorni. I contatori contro gli abusi, associati a un’impronta di account, email o indirizzo IP, al massimo dopo due giorni.',
+        'I codici dopo {{codeMinutes}} minuti. Il tuo indirizzo email dopo {{signUpDays}} giorni, se non crei il profilo. I Flash dopo 24 ore. Le offerte non accettate dopo {{offerDays}} giorni. I file caricati e mai pubblicati dopo {{uploadDays}} giorni. Le notifiche dopo {{notificationDays}} giorni. I contatori contro gli abusi, associati a un’impronta di account, email o indirizzo IP, al massimo dopo due giorni.',
         'La copia di un contenuto segnalato resta fino a 30 giorni dopo la chiusura del caso, anche se elimini l’originale. La traccia della decisione resta finché esiste l’account dell’autore.',
         'I dati cancellati possono restare nei backup del database per altri 14 giorni.',
       ],

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { buildCommentDocument } from '../../dev/seed/builders/post';
+import { createThread, getMessage, openThread } from '../support/chat';
 import { seedPost } from '../support/feed';
 import { createStudent, db, expect, test } from '../support/fixtures';
 import { createListing } from '../support/housing';
@@ -100,4 +101,20 @@ test('posts, comments and profiles can be reported, and a blocked user leaves th
       ),
     )
     .toEqual(['comment', 'post', 'user']);
+});
+
+test('a deleted user’s message can be reported, and Block is not offered', async ({
+  openStudent,
+}) => {
+  const { page, ...anna } = await openStudent('Anna');
+  const sender = await createStudent('Robert');
+  await createThread(anna, sender, [[sender.id, 'Pay me first']]);
+  await db.doc(`users/${sender.id}`).set({ status: 'deleted' });
+  await db.doc(`profiles/${sender.id}`).delete();
+  await page.reload();
+  await openThread(page, 'Deleted user');
+  await getButton(getMessage(page, 'Pay me first'), 'Message options').click();
+  await confirmDialog(page, 'Report');
+  await sendReport(page, 'Scam');
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Block' })).toBeHidden();
 });

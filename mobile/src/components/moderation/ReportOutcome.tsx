@@ -16,7 +16,7 @@ type Props = Readonly<{
 
 export function ReportOutcome({ outcome, status, ownerId, onClose }: Props) {
   const { t } = useTranslation();
-  const { name, isBlocked, isBlocking, error, blockOwner } = useBlockAfterReport(ownerId, onClose);
+  const { name, canBlock, isBlocking, error, blockOwner } = useBlockAfterReport(ownerId, onClose);
   return (
     <>
       <Notice
@@ -25,7 +25,7 @@ export function ReportOutcome({ outcome, status, ownerId, onClose }: Props) {
         title={t(`moderation.report.outcomes.${outcome}`)}
         message={t(`moderation.report.statuses.${status}.message`)}
       />
-      {!isBlocked && (
+      {canBlock && (
         <>
           <AppText color="textMuted">{t('moderation.report.blockOffer')}</AppText>
           <SheetError error={error} />

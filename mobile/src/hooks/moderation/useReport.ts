@@ -8,6 +8,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { createReport, fetchOwnReport } from '../../services/moderation/reportService';
 import { closeReportSheet, useReportStore } from '../../stores/moderation/reportStore';
 import { useUserId } from '../auth/useUserId';
+import { useProfile } from '../profile/useProfile';
 import { useSchemaForm } from '../useSchemaForm';
 import { useBlock } from './useSafetyActions';
 
@@ -47,10 +48,11 @@ export function useReportForm(target: ReportTarget) {
 /** Blocks without a dialog, which iOS cannot present from beneath the sheet. */
 export function useBlockAfterReport(ownerId: string, onBlocked: () => void) {
   const { applyBlock, isBlocked, name } = useBlock(ownerId);
+  const canBlock = useProfile(ownerId) !== null && !isBlocked;
   const { mutate, error, isPending } = useMutation({
     mutationFn: applyBlock,
     onSuccess: onBlocked,
     meta: { isSilent: true },
   });
-  return { name, isBlocked, error, isBlocking: isPending, blockOwner: () => mutate() };
+  return { name, canBlock, error, isBlocking: isPending, blockOwner: () => mutate() };
 }

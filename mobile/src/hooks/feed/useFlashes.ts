@@ -6,7 +6,6 @@ import { useIsOnline } from '../useIsOnline';
 import { useLiveList } from '../useLiveQuery';
 import { useVisibilityFilter } from '../useVisibilityFilter';
 import { FLASHES_KEY } from './postCache';
-import { useFlashEviction } from './useFlashEviction';
 import { useClockOffset, useServerTime } from './useServerTime';
 
 /** The unexpired Flashes that `useFlashListener` has loaded, newest first. */
@@ -14,7 +13,6 @@ export function useFlashes() {
   const isVisible = useVisibilityFilter();
   const { data } = useQuery<Post[]>({ queryKey: FLASHES_KEY, queryFn: skipToken });
   const now = useServerTime(data);
-  useFlashEviction();
   return { now, flashes: data?.filter((flash) => isVisible(flash) && !isPostExpired(flash, now)) };
 }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useMeetingReminders } from '../../hooks/chat/useMeetingReminders';
 import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
+import { useFlashEviction } from '../../hooks/feed/useFlashEviction';
 import { useLocalNotifications } from '../../hooks/notifications/useLocalNotifications';
 import { useLocaleSync } from '../../hooks/profile/useLocaleSync';
 import { STACK_PROPS } from './navigatorProps';
@@ -11,5 +12,6 @@ export function HomeStack() {
   useOutboxDelivery();
   useLocalNotifications();
   useMeetingReminders();
+  useFlashEviction();
   return <Stack {...STACK_PROPS} />;
 }

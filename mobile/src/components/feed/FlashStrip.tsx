@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useFlashes, useFlashListener } from '../../hooks/feed/useFlashes';
@@ -15,7 +16,8 @@ const TILE_HEIGHT = 140;
 // A new Flash must come into view, not stay to the left of it.
 const SCROLL_ANCHORING = { disabled: true };
 
-export function FlashStrip() {
+/** Memoized, because the feed re-renders with every page and like. */
+export const FlashStrip = memo(function FlashStrip() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -79,4 +81,4 @@ export function FlashStrip() {
       />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { getBoardName, getDefaultBoard } from '@cortile/domain';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStudyBoards } from '../../hooks/hub/useBoards';
@@ -10,7 +11,9 @@ import { LatestAnnouncement } from './LatestAnnouncement';
 import { SectionHeader } from './SectionHeader';
 
 /** Announcements and study boards, above the hub's posts. */
-export function HubOverview({ universityId }: Readonly<{ universityId: string }>) {
+export const HubOverview = memo(function HubOverview({
+  universityId,
+}: Readonly<{ universityId: string }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const locale = useLocale();
@@ -50,4 +53,4 @@ export function HubOverview({ universityId }: Readonly<{ universityId: string }>
       <SectionHeader title={t('hub.latestPosts')} />
     </View>
   );
-}
+});

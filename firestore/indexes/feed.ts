@@ -6,6 +6,7 @@ export const feedIndexes: IndexDefinition[] = [
   // One for each disjunct of an author's list.
   defineIndex('posts', ['authorId', 'kind', 'status', ['createdAt', 'desc']]),
   defineIndex('posts', ['authorId', 'kind', 'status', 'universityId', ['createdAt', 'desc']]),
+  defineIndex('posts', ['authorId', 'isAnnouncement', 'kind', 'status', ['createdAt', 'desc']]),
   defineIndex('comments', ['status', ['createdAt', 'desc']]),
   defineIndex('likes', ['userId', 'postId'], 'COLLECTION_GROUP'),
 ];

@@ -9,10 +9,8 @@ match /posts/{postId} {
     return content.status == 'visible' || (content.status == 'hidden' && isSelf(content.authorId));
   }
 
-  // An author who has left a hub reads their own posts in order to delete them, and nothing else.
   function canListPost(post, time) {
-    return isActive() && hasReadableStatus(post)
-      && (isInPostAudience(post) || isSelf(post.authorId))
+    return isActive() && hasReadableStatus(post) && isInPostAudience(post)
       && (post.kind != 'flash' || post.expiresAt > time);
   }
 
@@ -24,12 +22,8 @@ match /posts/{postId} {
     return get(/databases/$(database)/documents/posts/$(postId)).data;
   }
 
-  function canReadResponses() {
-    return canGetPost(getPost()) && isInPostAudience(getPost());
-  }
-
   function canRespondToPost() {
-    return canReadResponses() && getPost().status == 'visible';
+    return canGetPost(getPost()) && getPost().status == 'visible';
   }
 
   function isStudyBoard(boardId, universityId) {
@@ -84,7 +78,7 @@ match /posts/{postId} {
         && like.createdAt == request.time;
     }
 
-    allow read: if canReadResponses();
+    allow read: if canGetPost(getPost());
     // Updating makes a repeated like succeed.
     allow create, update: if isSelf(userId) && canRespondToPost()
       && isValidLike(request.resource.data);
@@ -101,9 +95,9 @@ match /posts/{postId} {
         && comment.createdAt == request.time;
     }
 
-    allow get: if canReadResponses() && (resource == null
+    allow get: if canGetPost(getPost()) && (resource == null
       || (hasReadableStatus(resource.data) && !hasBlockWith(resource.data.authorId)));
-    allow list: if canReadResponses() && hasReadableStatus(resource.data);
+    allow list: if canGetPost(getPost()) && hasReadableStatus(resource.data);
     allow create: if canRespondToPost() && isWithinRateLimit('comments') && isClientId(commentId)
       && isValidComment(request.resource.data);
     allow update: if isActive() && isSelf(resource.data.authorId) && isDeletion();

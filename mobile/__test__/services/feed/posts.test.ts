@@ -123,7 +123,7 @@ describe('with posts of every kind', () => {
   );
 
   test.each([
-    ['anna', 'anna', { verified: true }, ['vibe', 'hidden', 'sapienza', 'unicas']],
+    ['anna', 'anna', { verified: true }, ['vibe', 'hidden', 'sapienza']],
     ['anna', 'classmate', { verified: true }, ['vibe', 'sapienza']],
     ['anna', 'outsider', { verified: true, universityId: 'luiss' }, ['vibe']],
     ['anna', 'unverified', {}, ['vibe']],

@@ -2,7 +2,6 @@ import { buildReportTarget, type Post } from '@cortile/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsInPostAudience } from '../../hooks/feed/usePosts';
 import { useStyles } from '../../styles/feed/PostCard.styles';
 import { navigateBack } from '../../utils/navigation';
 import { BoardLabel } from '../hub/BoardLabel';
@@ -11,7 +10,6 @@ import { HiddenNotice } from '../moderation/HiddenNotice';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
-import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
 import { PostActions } from './PostActions';
 import { PostHeader } from './PostHeader';
@@ -24,13 +22,12 @@ const MAX_PREVIEW_LINE_COUNT = 5;
 type Props = Readonly<{
   post: Post;
   /** Set on the post's own screen, where the card shows everything and links nowhere. */
-  detail?: { onCommentPress?: () => void };
+  detail?: { onCommentPress: () => void };
 }>;
 
 export function PostCard({ post, detail }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isInAudience = useIsInPostAudience(post);
   const handleOpen = () => router.push(`/posts/${post.id}`);
   const body = (
     <>
@@ -53,27 +50,18 @@ export function PostCard({ post, detail }: Props) {
             {body}
           </Touchable>
         ))}
-      {isInAudience && post.photos.length > 0 && (
+      {post.photos.length > 0 && (
         // The key resets the page when the list recycles this card for another post.
         <Gallery key={post.id} photos={post.photos} usesThumbnailsOnly={!detail} />
       )}
-      {isInAudience && post.status === 'visible' ? (
+      {post.status === 'visible' ? (
         <PostActions post={post} onCommentPress={detail?.onCommentPress ?? handleOpen} />
       ) : (
         <Column padding={12}>
-          {post.status === 'visible' ? (
-            <Notice
-              variant="neutral"
-              icon="lock-closed-outline"
-              title={t('hub.formerHubTitle')}
-              message={t('hub.formerHubMessage')}
-            />
-          ) : (
-            <HiddenNotice
-              target={buildReportTarget('post', post.id, post.authorId)}
-              title={t('feed.hidden')}
-            />
-          )}
+          <HiddenNotice
+            target={buildReportTarget('post', post.id, post.authorId)}
+            title={t('feed.hidden')}
+          />
         </Column>
       )}
     </Card>

@@ -32,17 +32,12 @@ export function useVibes() {
 
 export function useAuthorPosts(authorId: string) {
   const user = useCurrentUser();
-  return usePostList(['author', authorId, getHubUniversityId(user)], (cursor) =>
+  return usePostList(['author', authorId, getHubUniversityId(user), user.role], (cursor) =>
     fetchAuthorPostPage(authorId, user, cursor),
   );
 }
 
-/** False for the user's own post in a hub that they have left, of which they read only the text. */
-export function useIsInPostAudience(post: Post): boolean {
-  return isInPostAudience(useCurrentUser(), post);
-}
-
-/** `data` is also null for a cached post that the rules would no longer deliver. */
+/** `data` is also null for a cached post that has expired, or whose hub the user has left. */
 export function usePost(postId: string) {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
@@ -56,9 +51,6 @@ export function usePost(postId: string) {
     gcTime: 0,
     meta: { isTransient: true },
   });
-  const isReadable =
-    post &&
-    (post.authorId === user.id || isInPostAudience(user, post)) &&
-    !isPostExpired(post, now);
+  const isReadable = post && isInPostAudience(user, post) && !isPostExpired(post, now);
   return { ...query, now, data: post && (isReadable ? post : null) };
 }

@@ -25,8 +25,6 @@ export const hub = {
   boardName: 'Course or subject',
   boardNameHint: 'If this board already exists, we’ll take you to it.',
   boardGone: 'This board isn’t in your hub',
-  formerHubTitle: 'You’re no longer in this hub',
-  formerHubMessage: 'Its students can still see this post until you delete it.',
   latestPosts: 'Latest posts',
   noPostsMessage: 'Ask a question, share your notes or find a study group.',
   newPost: 'New board post',

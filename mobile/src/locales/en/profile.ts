@@ -10,7 +10,7 @@ export const profile = {
   changeUniversity: 'Change university',
   changeUniversityTitle: 'You will lose your tick',
   changeUniversityMessage:
-    'The tick belongs to your current university. You can verify an address of the new one afterwards.',
+    'The tick and the hub belong to your current university. Your posts stay in its hub, so delete any you don’t want to leave there first. You can verify an address of the new one afterwards.',
   verified: 'Verified university email',
   notVerified: 'Not verified',
   joined: 'joined {{date}}',

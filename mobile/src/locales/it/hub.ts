@@ -27,8 +27,6 @@ export const hub: typeof english = {
   boardName: 'Corso o materia',
   boardNameHint: 'Se la bacheca esiste già, ti portiamo lì.',
   boardGone: 'Questa bacheca non è nel tuo hub',
-  formerHubTitle: 'Non fai più parte di questo hub',
-  formerHubMessage: 'Chi ne fa parte vede ancora questo post, finché non lo elimini.',
   latestPosts: 'Ultimi post',
   noPostsMessage: 'Fai una domanda, condividi gli appunti o cerca un gruppo di studio.',
   newPost: 'Nuovo post in bacheca',

@@ -12,7 +12,7 @@ export const profile: typeof english = {
   changeUniversity: 'Cambia università',
   changeUniversityTitle: 'Perderai la spunta',
   changeUniversityMessage:
-    'La spunta è legata alla tua università attuale. Potrai poi verificare un indirizzo di quella nuova.',
+    'La spunta e l’hub sono legati alla tua università attuale. I tuoi post restano nel suo hub: elimina prima quelli che non vuoi lasciare. Potrai poi verificare un indirizzo di quella nuova.',
   verified: 'Email universitaria verificata',
   notVerified: 'Non verificato',
   joined: 'qui da {{date}}',

@@ -19,23 +19,25 @@ export function fetchVibePage(cursor: PageCursor | null) {
   return fetchPage<Post>(buildVisiblePostQuery('vibe', NEWEST_FIRST), cursor);
 }
 
-function buildReadablePostFilter(authorId: string, reader: PostReader) {
-  if (authorId === reader.id) {
-    return and(where('kind', 'in', ['vibe', 'hub']), where('status', 'in', ['visible', 'hidden']));
-  }
-  const universityId = getHubUniversityId(reader);
-  const isVibe = where('kind', '==', 'vibe');
-  const isInReaderHub = and(where('kind', '==', 'hub'), where('universityId', '==', universityId));
-  return and(where('status', '==', 'visible'), universityId ? or(isVibe, isInReaderHub) : isVibe);
-}
-
 /** An author's Vibes, and those of their hub posts that `reader` can open. */
 export function fetchAuthorPostPage(
   authorId: string,
   reader: PostReader,
   cursor: PageCursor | null,
 ) {
-  const filter = and(where('authorId', '==', authorId), buildReadablePostFilter(authorId, reader));
+  const isSelf = authorId === reader.id;
+  const universityId = getHubUniversityId(reader);
+  const isHubPost = where('kind', '==', 'hub');
+  const audienceFilters = [
+    where('kind', '==', 'vibe'),
+    universityId !== null && and(isHubPost, where('universityId', '==', universityId)),
+    isSelf && reader.role === 'moderator' && and(isHubPost, where('isAnnouncement', '==', true)),
+  ];
+  const filter = and(
+    where('authorId', '==', authorId),
+    where('status', 'in', isSelf ? ['visible', 'hidden'] : ['visible']),
+    or(...audienceFilters.filter((audienceFilter) => audienceFilter !== false)),
+  );
   return fetchPage<Post>(query(getCollectionReference('posts'), filter, NEWEST_FIRST), cursor);
 }
 

@@ -3,10 +3,10 @@ import type { PostContent, PostFormValues } from '@cortile/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { savePost } from '../../services/feed/postWrites';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 import { useUserId } from '../auth/useUserId';
 import { refreshLists } from '../listCache';
+import { useCloseScreen } from '../useCloseScreen';
 import { useEditor } from '../useEditor';
 import { POSTS_KEY } from './postCache';
 
@@ -17,6 +17,7 @@ export function usePostEditor({ kind, board }: Pick<PostContent, 'kind' | 'board
   const { t } = useTranslation();
   const userId = useUserId();
   const queryClient = useQueryClient();
+  const closeScreen = useCloseScreen();
   return useEditor({
     kind: board ? 'hubPost' : 'post',
     record: null,
@@ -28,7 +29,7 @@ export function usePostEditor({ kind, board }: Pick<PostContent, 'kind' | 'board
     onSaved() {
       void refreshLists(queryClient, POSTS_KEY);
       showToast(t(`feed.published.${kind}`));
-      navigateBack();
+      closeScreen();
     },
   });
 }

@@ -1,11 +1,11 @@
 import { announcementFormSchema, type AnnouncementFormValues } from '@cortile/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createAnnouncement } from '../../services/hub/hubWrites';
 import { showToast } from '../../utils/toast';
 import { POSTS_KEY } from '../feed/postCache';
 import { refreshLists } from '../listCache';
+import { useCloseScreen } from '../useCloseScreen';
 import { useEditor } from '../useEditor';
 
 const INITIAL_VALUES: AnnouncementFormValues = { universityId: '', text: '', photos: [] };
@@ -13,6 +13,7 @@ const INITIAL_VALUES: AnnouncementFormValues = { universityId: '', text: '', pho
 export function useAnnouncementEditor() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const closeScreen = useCloseScreen();
   return useEditor({
     kind: 'announcement',
     record: null,
@@ -24,7 +25,7 @@ export function useAnnouncementEditor() {
     onSaved(postId) {
       void refreshLists(queryClient, POSTS_KEY);
       showToast(t('hub.announcementPublished'));
-      router.replace(`/posts/${postId}`);
+      closeScreen(`/posts/${postId}`);
     },
   });
 }

@@ -6,13 +6,12 @@ import {
 } from '@cortile/domain';
 import type { MarketItem } from '@cortile/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { saveItem } from '../../services/market/itemWrites';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 import { refreshLists } from '../listCache';
 import { useCurrentUser } from '../profile/useCurrentUser';
+import { useCloseScreen } from '../useCloseScreen';
 import { useEditor } from '../useEditor';
 import { ITEMS_KEY } from './useItems';
 
@@ -21,6 +20,7 @@ export function useItemEditor(item: MarketItem | null) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const queryClient = useQueryClient();
+  const closeScreen = useCloseScreen();
   return useEditor({
     kind: 'item',
     record: item,
@@ -31,8 +31,7 @@ export function useItemEditor(item: MarketItem | null) {
     onSaved(itemId) {
       void refreshLists(queryClient, ITEMS_KEY);
       showToast(t(item ? 'editor.saved' : 'market.published'));
-      if (item) navigateBack();
-      else router.replace(`/items/${itemId}`);
+      closeScreen(item ? undefined : `/items/${itemId}`);
     },
   });
 }

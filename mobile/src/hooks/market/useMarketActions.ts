@@ -12,10 +12,10 @@ import {
 } from '../../services/market/offerWrites';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { formatOfferTerms } from '../../utils/market/itemText';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 import { useUserId } from '../auth/useUserId';
 import { refreshLists } from '../listCache';
+import { useCloseScreen } from '../useCloseScreen';
 import { useIsOnline } from '../useIsOnline';
 import { ITEMS_KEY } from './useItems';
 import { useMountTime } from './useMountTime';
@@ -37,6 +37,7 @@ export function useMarketActions(item: MarketItem, offer: Offer | null = null) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const role = getMarketRole(item, useUserId());
+  const closeScreen = useCloseScreen();
   const now = useMountTime();
   // The write is the variable, so it acts on the offer that was confirmed, not on its replacement.
   const { mutate, isPending, variables } = useMutation({
@@ -48,7 +49,7 @@ export function useMarketActions(item: MarketItem, offer: Offer | null = null) {
     if (action === 'markSold' || action === 'deleteItem') {
       await (action === 'markSold'
         ? markItemSold(item.id)
-        : deleteItem(item.id).then(navigateBack));
+        : deleteItem(item.id).then(() => closeScreen()));
       void refreshLists(queryClient, ITEMS_KEY);
     } else if (offer) {
       await OFFER_WRITES[action](offer);

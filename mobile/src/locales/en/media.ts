@@ -29,6 +29,6 @@ export const media = {
     videoTooLarge: 'That video is too large. The limit is {{max}} MB.',
     videoUnreadable: 'We can’t read that video. Choose an MP4 or MOV file that plays.',
     photoRequired: 'Add at least one photo.',
-    tooManyPhotos: 'Use at most {{max}} photos.',
+    tooManyPhotos: 'Too many photos: the limit is {{max}}.',
   },
 };

@@ -3,7 +3,15 @@ import { getOrigin, getPorts, HOST, PROJECT_ID } from '../ports';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
+const MAX_PORT_OFFSET = 50_000;
+
 export const portOffset = Number(process.env.CORTILE_PORT_OFFSET ?? 0);
+// Checked on import, because other modules build URLs from the ports as they load.
+if (!Number.isInteger(portOffset) || portOffset < 0 || portOffset > MAX_PORT_OFFSET) {
+  console.error(`CORTILE_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}.`);
+  process.exit(1);
+}
+
 export const ports = getPorts(portOffset);
 export const appOrigin = getOrigin(ports.app);
 export const devServerOrigin = getOrigin(ports.devServer);

@@ -4,8 +4,6 @@ import which from 'which';
 import { HOST } from '../ports';
 import { portOffset, ports } from './environment';
 
-const MAX_PORT_OFFSET = 50_000;
-
 const INSTALL_HINTS = {
   firebase: 'Install the Firebase CLI: npm install --global firebase-tools@14',
   java: 'The Firestore emulator needs Java 17 or newer.',
@@ -26,9 +24,6 @@ export async function assertPrerequisites(): Promise<void> {
     if (!which.sync(command, { nothrow: true })) {
       throw new Error(`\`${command}\` is not on PATH. ${hint}`);
     }
-  }
-  if (!Number.isInteger(portOffset) || portOffset < 0 || portOffset > MAX_PORT_OFFSET) {
-    throw new Error(`CORTILE_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}.`);
   }
   for (const [name, port] of Object.entries(ports)) await assertPortFree(name, port);
 }

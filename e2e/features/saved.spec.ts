@@ -1,4 +1,4 @@
-import { MAX_FAVORITE_COUNT, PAGE_SIZE, SAVED_SEARCH_IDS } from '@cortile/domain';
+import { DAY_MS, MAX_FAVORITE_COUNT, PAGE_SIZE, SAVED_SEARCH_IDS } from '@cortile/domain';
 import {
   buildHousingCriteria,
   buildSavedSearchDocument,
@@ -131,7 +131,9 @@ test('a Housing page reads at most 25 documents with the most favorites and sear
   const photos = [await uploadPublicPhoto(bruno.id)];
   const targetIds = Array.from({ length: MAX_FAVORITE_COUNT }, (_, index) => `listing-${index}`);
   for (let index = 0; index <= PAGE_SIZE; index++) {
-    targetIds[index] = await createListing(bruno.id, { photos });
+    // One a day, which keeps the owner under the rate limit.
+    const createdAt = Date.now() - index * DAY_MS;
+    targetIds[index] = await createListing(bruno.id, { photos, createdAt });
   }
   await db.doc(`users/${id}/favorites/listing`).set({ targetIds });
   for (const [minPrice, searchId] of SAVED_SEARCH_IDS.entries()) {

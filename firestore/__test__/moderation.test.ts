@@ -1,4 +1,9 @@
-import { buildReportTarget, REPORT_NOTE_LENGTH, REPORT_REASONS } from '@cortile/domain';
+import {
+  buildCaseId,
+  buildReportTarget,
+  REPORT_NOTE_LENGTH,
+  REPORT_REASONS,
+} from '@cortile/domain';
 import {
   collection,
   deleteDoc,
@@ -164,6 +169,22 @@ test.each(Object.keys(CONTENT))('the owner cannot bring back hidden %s', async (
   expect(await isAllowed(setDoc(reference, { ...CONTENT[path], ...times }))).toBe(false);
   expect(await isAllowed(updateDoc(reference, { status: 'deleted', ...times }))).toBe(true);
   expect(await isAllowed(restoreStatus())).toBe(false);
+});
+
+test.each([
+  ['listing', 'housingListings/room'],
+  ['item', 'marketItems/lamp'],
+  ['post', 'posts/vibe'],
+  ['comment', 'posts/vibe/comments/reply'],
+])('the id of a reported and deleted %s cannot be reused', async (type, path) => {
+  const caseId = buildCaseId({ ...TARGETS[type], targetId: 'reported' });
+  await seedDocuments({ [`moderationCases/${caseId}`]: { status: 'closed' } });
+  const { parent } = doc(getDatabase('owner'), path);
+  const times = 'updatedAt' in CONTENT[path] ? { updatedAt: serverTimestamp() } : {};
+  const createContent = (id) =>
+    setDoc(doc(parent, id), { ...CONTENT[path], ...times, createdAt: serverTimestamp() });
+  expect(await isAllowed(createContent('reported'))).toBe(false);
+  expect(await isAllowed(createContent('unreported'))).toBe(true);
 });
 
 test.each([{ isProfileHidden: false }, { blockedByIds: ['stranger'] }, { suspension: null }])(

@@ -65,7 +65,7 @@ match /posts/{postId} {
   // The query's bound on expiresAt comes from the client's clock, hence the tolerance.
   allow list: if canListPost(resource.data, request.time - duration.value(5, 'm'));
   allow create: if isActive() && isWithinRateLimit('posts') && isClientId(postId)
-    && isValidNewPost(request.resource.data);
+    && hasNoCase('post_' + postId) && isValidNewPost(request.resource.data);
   allow update: if isActive() && isSelf(resource.data.authorId) && (isDeletion()
     || (resource.data.status == 'visible' && changesOnly(['text', 'photos'])
       && hasValidContent(request.resource.data)));
@@ -99,6 +99,7 @@ match /posts/{postId} {
       || (hasReadableStatus(resource.data) && !hasBlockWith(resource.data.authorId)));
     allow list: if canGetPost(getPost()) && hasReadableStatus(resource.data);
     allow create: if canRespondToPost() && isWithinRateLimit('comments') && isClientId(commentId)
+      && hasNoCase(['comment', postId, commentId].join('_'))
       && isValidComment(request.resource.data);
     allow update: if isActive() && isSelf(resource.data.authorId) && isDeletion();
   }

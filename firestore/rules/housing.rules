@@ -55,6 +55,7 @@ match /housingListings/{listingId} {
   allow list: if isActive() && (resource.data.status == 'active' || isOwnListing());
 
   allow create: if isActive() && isWithinRateLimit('listings') && isClientId(listingId)
+    && hasNoCase('listing_' + listingId)
     && request.resource.data.keys().hasAll(getRequiredKeys())
     && request.resource.data.keys().hasOnly(getEditableKeys().concat(['ownerId', 'createdAt']))
     && isSelf(request.resource.data.ownerId)

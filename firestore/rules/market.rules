@@ -41,6 +41,7 @@ match /marketItems/{itemId} {
   allow list: if isActive() && (resource.data.status in ['available', 'reserved'] || isOwnItem());
 
   allow create: if isActive() && isWithinRateLimit('items') && isClientId(itemId)
+    && hasNoCase('item_' + itemId)
     && hasExactKeys(request.resource.data,
       getEditableKeys().concat(['ownerId', 'status', 'reservedForId', 'createdAt']))
     && isSelf(request.resource.data.ownerId)

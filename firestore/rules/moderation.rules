@@ -2,6 +2,12 @@ function isActiveModerator() {
   return isActive() && getCaller().role == 'moderator';
 }
 
+// A case outlives its target. New content under the same id would inherit the case's owner, and
+// its earlier reporters could not report it.
+function hasNoCase(caseId) {
+  return !exists(/databases/$(database)/documents/moderationCases/$(caseId));
+}
+
 match /reports/{reportId} {
   function getRecord(collection, id) {
     return get(/databases/$(database)/documents/$(collection)/$(id)).data;

@@ -90,6 +90,18 @@ test('the event of a deleted report opens no case and copies no file', async () 
   expect(backend.listEvidenceKeys()).toEqual([]);
 });
 
+test('the id of a reported and deleted Flash cannot be reused', async () => {
+  const createFlash = (userId) =>
+    getOutcome(callFunction('createFlash', userId, { postId: 'flash', text: 'Hi', photos: [] }));
+  expect(await createFlash('seller')).toBe('ok');
+  await reportTarget(buildReportTarget('post', 'flash', 'seller'));
+  await db.doc('posts/flash').delete();
+  expect([await createFlash('seller'), await createFlash('anna')]).toEqual([
+    'conflict',
+    'conflict',
+  ]);
+});
+
 test('an owner appeals once, and each decision is recorded', async () => {
   await reportTarget(ITEM, ['anna']);
   await decideCase(ITEM, 'hide');

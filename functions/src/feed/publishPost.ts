@@ -1,5 +1,7 @@
 import {
   AppError,
+  buildCaseId,
+  buildReportTarget,
   FLASH_LIFETIME_MS,
   isValidPostContent,
   toNewPostFields,
@@ -8,6 +10,7 @@ import {
 import type { Post, PostContent } from '@cortile/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Services } from '../common/services';
+import { getCaseReference } from '../moderation/cases';
 
 /** Repeating a call whose response was lost updates the content, and keeps counts and timestamps. */
 export async function publishPost(
@@ -24,6 +27,11 @@ export async function publishPost(
   await db.runTransaction(async (transaction) => {
     const stored = toRecordOrNull<Post>(await transaction.get(reference));
     if (!stored) {
+      // The counterpart of `hasNoCase` in moderation.rules.
+      const caseId = buildCaseId(buildReportTarget('post', postId, authorId));
+      if ((await transaction.get(getCaseReference(db, caseId))).exists) {
+        throw new AppError('conflict', `Parameter postId ${postId} belonged to a reported post.`);
+      }
       const now = clock.now();
       return transaction.create(reference, {
         ...fields,

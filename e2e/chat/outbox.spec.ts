@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@cortile/domain';
+import { HOUR_MS, MINUTE_MS } from '@cortile/domain';
 import { buildPostDocument } from '../../dev/seed/builders/post';
 import { fetchLatestCode, getCodeField, requestCode } from '../support/auth';
 import {
@@ -63,6 +63,37 @@ test('messages queued under a slow clock are delivered in order after a restart'
       },
     )
     .toEqual(['Ciao', '1', '2', '3', 800 / 600, 900 / 600]);
+});
+
+test('a rate limit is explained, and a second tab drops a discarded message', async ({
+  openStudent,
+}) => {
+  const { page: firstTab, ...anna } = await openStudent('Anna');
+  const conversationId = await createThread(anna, await createStudent('Bruno'));
+  const setRateLimit = (until) =>
+    db.doc(`users/${anna.id}`).update({ 'rateLimitedUntil.messages': until });
+  await setRateLimit(Date.now() + 30 * MINUTE_MS);
+  await openThread(firstTab, 'Bruno');
+  for (const text of ['Mistake', 'Ciao']) await sendText(firstTab, text);
+  await expect(getMessage(firstTab, 'Mistake')).toContainText(/600 messages.+in \d+ minutes/);
+  await expect(getMessage(firstTab, 'Ciao')).toContainText('Waiting');
+
+  // The different delay shows when the second tab's own attempt has ended.
+  await setRateLimit(Date.now() + 5 * HOUR_MS);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(`/chats/${conversationId}`);
+  await expect(getMessage(secondTab, 'Mistake')).toContainText('in 5 hours');
+  await getButton(getMessage(firstTab, 'Mistake'), 'Discard').click();
+  await confirmDialog(firstTab, 'Discard');
+  await secondTab.waitForFunction(() => !JSON.stringify({ ...localStorage }).includes('Mistake'));
+  await firstTab.close();
+
+  await disconnect(secondTab);
+  await setRateLimit(0);
+  await secondTab.context().setOffline(false);
+  await expect(getMessage(secondTab, 'Ciao')).toContainText('Sent');
+  await expect(getMessage(secondTab, 'Mistake')).toBeHidden();
+  expect(await fetchMessages(conversationId)).toMatchObject([{ text: 'Ciao' }]);
 });
 
 test('sign-out warns of unsent messages, and the next account inherits nothing', async ({

@@ -106,6 +106,8 @@ export const TYPOGRAPHY = {
   detail: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 17 },
   captionBold: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 17 },
+  tab: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+  tabBold: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
 export const GUTTER = 16;

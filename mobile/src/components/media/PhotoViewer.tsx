@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStyles } from '../../styles/media/PhotoViewer.styles';
-import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
+import { Tag } from '../ui/Tag';
 import { MediaImage } from './MediaImage';
 import { ViewerModal } from './ViewerModal';
 
@@ -46,7 +46,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: Props) {
             label={t('media.previousPhoto')}
             onPress={() => setIndex((index + total - 1) % total)}
           />
-          <AppText variant="bodyBold" color="onPrimary">{`${index + 1} / ${total}`}</AppText>
+          <Tag variant="overlay" label={`${index + 1} / ${total}`} />
           <IconButton
             icon="chevron-forward"
             label={t('media.nextPhoto')}

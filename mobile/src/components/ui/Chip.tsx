@@ -3,7 +3,7 @@ import { useStyles } from '../../styles/ui/Chip.styles';
 import type { Action, IconName } from '../../types/ui';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Checkable } from './Checkable';
+import { Touchable } from './Touchable';
 
 type Props = Readonly<
   Action & {
@@ -27,7 +27,7 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'onAction' : 'text';
   return (
-    <Checkable
+    <Touchable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
@@ -41,6 +41,6 @@ export function Chip({
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
-    </Checkable>
+    </Touchable>
   );
 }

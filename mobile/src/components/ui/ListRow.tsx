@@ -1,10 +1,9 @@
 import { useStyles } from '../../styles/ui/ListRow.styles';
 import type { IconName } from '../../types/ui';
 import { AppText } from './AppText';
-import { Checkable } from './Checkable';
 import { Column } from './Flex';
 import { Icon } from './Icon';
-import type { TouchableProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = TouchableProps &
   Readonly<{
@@ -23,7 +22,7 @@ export function ListRow({
 }: Props) {
   const styles = useStyles();
   return (
-    <Checkable {...props} style={styles.row}>
+    <Touchable {...props} style={styles.row}>
       {icon && <Icon name={icon} color="accentText" />}
       <Column grow>
         <AppText>{label}</AppText>
@@ -34,6 +33,6 @@ export function ListRow({
         )}
       </Column>
       {trailingIcon && <Icon name={trailingIcon} size={20} color="textMuted" />}
-    </Checkable>
+    </Touchable>
   );
 }

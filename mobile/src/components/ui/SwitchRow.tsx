@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStyles as useFieldStyles } from '../../styles/ui/Field.styles';
 import { useStyles } from '../../styles/ui/SwitchRow.styles';
 import { AppText } from './AppText';
-import { Checkable } from './Checkable';
+import { Touchable } from './Touchable';
 
 type Props = Readonly<{
   label: string;
@@ -16,7 +16,7 @@ export function SwitchRow({ label, value, onChange, disabled }: Props) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   return (
-    <Checkable
+    <Touchable
       role="switch"
       aria-checked={value}
       disabled={disabled}
@@ -27,6 +27,6 @@ export function SwitchRow({ label, value, onChange, disabled }: Props) {
       <View style={[styles.track, value && styles.checkedTrack]}>
         <View style={[styles.thumb, value && styles.checkedThumb]} />
       </View>
-    </Checkable>
+    </Touchable>
   );
 }

@@ -46,7 +46,7 @@ export function TabBar({ tabs, state, navigation }: Props) {
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
               <AppText
-                variant={isSelected ? 'captionBold' : 'caption'}
+                variant={isSelected ? 'tabBold' : 'tab'}
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}

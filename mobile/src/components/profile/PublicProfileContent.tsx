@@ -1,8 +1,10 @@
 import { hasBlockWith, type Profile } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useOpenConversation } from '../../hooks/chat/useConversations';
 import { useBlock } from '../../hooks/moderation/useSafetyActions';
 import { useCurrentUser } from '../../hooks/profile/useCurrentUser';
+import { useStyles } from '../../styles/profile/PublicProfileContent.styles';
 import { navigateBack } from '../../utils/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -10,6 +12,7 @@ import { OwnerContent } from './OwnerContent';
 
 export function PublicProfileContent({ profile }: Readonly<{ profile: Profile }>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const user = useCurrentUser();
   const { action, isBlocked, name } = useBlock(profile.id);
   const { openConversation, isOpening } = useOpenConversation();
@@ -35,12 +38,14 @@ export function PublicProfileContent({ profile }: Readonly<{ profile: Profile }>
     );
   }
   const messageButton = profile.id !== user.id && (
-    <SubmitButton
-      icon="chatbubble"
-      label={t('moderation.profile.message')}
-      isLoading={isOpening}
-      onPress={() => openConversation({ contextType: 'none', recipientId: profile.id })}
-    />
+    <View style={styles.messageButton}>
+      <SubmitButton
+        icon="chatbubble"
+        label={t('moderation.profile.message')}
+        isLoading={isOpening}
+        onPress={() => openConversation({ contextType: 'none', recipientId: profile.id })}
+      />
+    </View>
   );
   return <OwnerContent ownerId={profile.id} header={messageButton} />;
 }

@@ -1,0 +1,5 @@
+import { createStyles } from '../createStyles';
+
+export const useStyles = createStyles(() => ({
+  messageButton: { maxWidth: 440 },
+}));

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { LEGAL_SECTION_ICONS } from '../../constants/account/legalDocuments';
 import type { LegalDocumentName } from '../../constants/account/legalDocuments';
 import { useLegalDocument } from '../../hooks/account/useLegalDocument';
-import { SectionCard } from '../housing/SectionCard';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { SectionCard } from '../ui/SectionCard';
 
 export function LegalDocument({ name }: Readonly<{ name: LegalDocumentName }>) {
   const { t } = useTranslation();

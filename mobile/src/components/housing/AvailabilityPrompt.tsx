@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useListingActions } from '../../hooks/housing/useListingActions';
 import { formatDate } from '../../utils/format';
 import { AppText } from '../ui/AppText';
+import { SectionCard } from '../ui/SectionCard';
 import { SubmitButton } from '../ui/SubmitButton';
-import { SectionCard } from './SectionCard';
 
 type Props = Readonly<{ listing: Listing; closesAt: number }>;
 

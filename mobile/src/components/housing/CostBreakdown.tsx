@@ -5,8 +5,8 @@ import { formatEuros } from '../../utils/format';
 import { formatCostTotal } from '../../utils/housing/rentText';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Flex';
+import { SectionCard } from '../ui/SectionCard';
 import { CostRow } from './CostRow';
-import { SectionCard } from './SectionCard';
 
 export function CostBreakdown({ listing }: Readonly<{ listing: Listing }>) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useRentBenchmark } from '../../hooks/housing/useRentBenchmark';
 import { formatEuros } from '../../utils/format';
 import { formatRentRange } from '../../utils/housing/rentText';
 import { AppText } from '../ui/AppText';
+import { SectionCard } from '../ui/SectionCard';
 import { RentHistogram } from './RentHistogram';
-import { SectionCard } from './SectionCard';
 
 export function RentComparison({ listing }: Readonly<{ listing: Listing }>) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { APPEAL_TEXT_LENGTH } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useAppealForm } from '../../hooks/moderation/useAppeal';
-import { SectionCard } from '../housing/SectionCard';
 import { FormTextField } from '../ui/FormFields';
+import { SectionCard } from '../ui/SectionCard';
 import { SubmitButton } from '../ui/SubmitButton';
 
 export function AppealForm({ caseId }: Readonly<{ caseId: string }>) {

@@ -1,9 +1,9 @@
 import type { ModerationCase } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useCaseReports } from '../../hooks/moderation/useCases';
-import { SectionCard } from '../housing/SectionCard';
 import { Button } from '../ui/Button';
 import { QueryFallback } from '../ui/QueryFallback';
+import { SectionCard } from '../ui/SectionCard';
 import { CaseEvent } from './CaseEvent';
 
 export function CaseReports({ moderationCase }: Readonly<{ moderationCase: ModerationCase }>) {

@@ -2,9 +2,9 @@ import type { ModerationCase, TargetSnapshot } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useEvidenceUrls } from '../../hooks/moderation/useCases';
 import { formatCents } from '../../utils/format';
-import { SectionCard } from '../housing/SectionCard';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
+import { SectionCard } from '../ui/SectionCard';
 import { EvidenceFile } from './EvidenceFile';
 
 type Props = Readonly<{ moderationCase: ModerationCase; snapshot: TargetSnapshot }>;

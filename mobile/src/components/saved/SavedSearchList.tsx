@@ -26,6 +26,7 @@ export function SavedSearchList() {
       list={searches}
       renderRow={renderSearchRow}
       rowHeight={ROW_HEIGHT}
+      gridColumnCount={1}
       header={searchCount > 0 ? header : undefined}
       emptyState={{
         icon: 'notifications-outline',

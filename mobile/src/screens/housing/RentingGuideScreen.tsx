@@ -1,11 +1,11 @@
 import { CONTRACT_TYPES } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
-import { SectionCard } from '../../components/housing/SectionCard';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Flex';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionCard } from '../../components/ui/SectionCard';
 import { navigateBack } from '../../utils/navigation';
 
 const SECTIONS = [

@@ -1,6 +1,5 @@
 import type { ModerationCase } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
-import { SectionCard } from '../../components/housing/SectionCard';
 import { CaseActions } from '../../components/moderation/CaseActions';
 import { CaseEvent } from '../../components/moderation/CaseEvent';
 import { CaseReports } from '../../components/moderation/CaseReports';
@@ -12,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionCard } from '../../components/ui/SectionCard';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useCase } from '../../hooks/moderation/useCases';
 import { useRouteId } from '../../hooks/useRouteId';

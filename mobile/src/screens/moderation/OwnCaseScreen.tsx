@@ -1,12 +1,12 @@
 import type { OwnCase } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
-import { SectionCard } from '../../components/housing/SectionCard';
 import { SanctionDetails } from '../../components/moderation/SanctionDetails';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Flex';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionCard } from '../../components/ui/SectionCard';
 import { useOwnCase } from '../../hooks/moderation/useAppeal';
 import { useRouteId } from '../../hooks/useRouteId';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { SectionCard } from '../../components/housing/SectionCard';
 import { CaseEvent } from '../../components/moderation/CaseEvent';
 import { Notice } from '../../components/ui/Notice';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionCard } from '../../components/ui/SectionCard';
 import { useOwnReport } from '../../hooks/moderation/useReport';
 import { useRouteId } from '../../hooks/useRouteId';
 

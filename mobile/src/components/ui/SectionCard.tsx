@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { GUTTER } from '../../styles/theme';
 import type { IconName } from '../../types/ui';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
-import { Icon } from '../ui/Icon';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column, Row } from './Flex';
+import { Icon } from './Icon';
 
 type Props = Readonly<{ icon: IconName; title: string; children: ReactNode }>;
 

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEndAnchor } from '../../hooks/chat/useEndAnchor';
@@ -17,6 +18,12 @@ const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThr
 
 const getRowKey = (row: ThreadRow) => row.id;
 const getRowType = (row: ThreadRow) => row.content.type;
+
+// Every change to the thread rebuilds all of its rows, so they are compared by value.
+const MemoizedBubble = memo(
+  MessageBubble,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+);
 
 export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> }>) {
   const { t } = useTranslation();
@@ -44,7 +51,7 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
             {formatDay(item.createdAt)}
           </AppText>
         )}
-        <MessageBubble message={item} onSelect={setSelection} />
+        <MemoizedBubble message={item} onSelect={setSelection} />
       </>
     ),
     [styles],

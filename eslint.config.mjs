@@ -58,6 +58,8 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // Metro loads its configuration as CommonJS.
+  { files: ['*/*[mM]etro*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['functions/**/*.ts', 'mobile/**/*.{ts,tsx}']),
   restrictImports(['domain/**/*.ts'], {
     regex: '^(?!\\.|valibot$)',

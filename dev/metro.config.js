@@ -1,0 +1,1 @@
+module.exports = require('@cortile/mobile/createMetroConfig')(__dirname);

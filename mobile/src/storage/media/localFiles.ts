@@ -1,5 +1,6 @@
 import { AppError, type MediaFile } from '@cortile/domain';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 // Files are addressed by name: picker URIs do not survive a restart, and on iOS the path of the
 // document directory changes with each app update.
@@ -41,6 +42,11 @@ export function deleteLocalFile(name: string): Promise<void> {
   return deleteEntry(new File(getDirectory(), name));
 }
 
-export function clearLocalFiles(): Promise<void> {
-  return deleteEntry(getDirectory());
+/** The image cache goes too, because it holds chat and hub photos. */
+export async function clearLocalFiles(): Promise<void> {
+  await Promise.all([
+    deleteEntry(getDirectory()),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
 }

@@ -84,7 +84,8 @@ export async function clearFirestore(projectId: string): Promise<void> {
   const deadline = Date.now() + LOCK_TIMEOUT_MS;
   let response;
   // The emulator waits 2 s for the locks of a trigger that is still running, then answers 409.
+  // It answers 500 while it is still closing the previous client's listen stream.
   do response = await fetch(url, { method: 'DELETE' });
-  while (response.status === 409 && Date.now() < deadline);
+  while ([409, 500].includes(response.status) && Date.now() < deadline);
   if (!response.ok) throw new Error(`Clearing ${projectId} returned HTTP ${response.status}.`);
 }

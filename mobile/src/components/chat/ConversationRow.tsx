@@ -42,7 +42,7 @@ export function ConversationRow({ conversation }: Readonly<{ conversation: Conve
     <Card onPress={() => router.push(`/chats/${id}`)}>
       <Row gap={12} padding={12}>
         <Avatar profile={profile} size={52} />
-        <Column grow>
+        <Column gap={2} grow>
           <Row gap={8} justify="space-between">
             <UserName profile={profile} />
             <AppText variant="caption" color="textMuted">

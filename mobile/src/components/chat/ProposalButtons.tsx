@@ -14,8 +14,8 @@ export function ProposalButtons({ meeting, isAccepted, isOwn }: Props) {
   return (
     <>
       <Row gap={6} wrap>
-        <Button {...accept} grow />
         <Button {...decline} variant="outlined" grow />
+        <Button {...accept} grow />
       </Row>
       <Button variant="text" label={reschedule.label} onPress={reschedule.onPress} />
     </>

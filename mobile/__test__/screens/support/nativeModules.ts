@@ -15,7 +15,6 @@ jest.mock('expo-image-manipulator', () => jest.requireActual('./fakes/imageManip
 jest.mock('expo-image-picker', () => jest.requireActual('./fakes/imagePicker'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-video', () => jest.requireActual('./fakes/video'));
-jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakes/modal'));
 
 // FlashList renders no row until it has measured itself, and its own jestSetup fails to load.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

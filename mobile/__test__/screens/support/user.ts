@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
 
 const CONTROL_ROLES = /^(button|checkbox|link|radio|switch|tab)$/;
@@ -20,7 +20,10 @@ export function getPresentedModal() {
 
 /** Queries for what the user can reach: a presented modal covers everything else. */
 export function getForeground() {
-  return within(getPresentedModal() ?? screen.UNSAFE_root);
+  const modal = getPresentedModal();
+  // A modal is a window of its own, so `aria-hidden` on its React ancestors does not hide it.
+  configure({ defaultIncludeHiddenElements: modal !== undefined });
+  return within(modal ?? screen.UNSAFE_root);
 }
 
 function getTextContent(node) {

@@ -24,7 +24,11 @@ export async function loadLikeStates(
   userId: string,
   postIds: readonly string[],
 ) {
+  const getCachedIds = () => queryClient.getQueryData<string[]>(LIKED_POST_IDS_KEY) ?? [];
+  const idsBeforeFetch = getCachedIds();
   const likedPostIds = await fetchLikedPostIds(userId, postIds);
-  storeLikeStates(queryClient, postIds, likedPostIds);
+  // A like saved during the fetch may be newer than the response.
+  const isUnchanged = (id: string) => idsBeforeFetch.includes(id) === getCachedIds().includes(id);
+  storeLikeStates(queryClient, postIds.filter(isUnchanged), likedPostIds.filter(isUnchanged));
   return likedPostIds;
 }

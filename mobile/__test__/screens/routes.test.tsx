@@ -35,6 +35,7 @@ const ROUTES = [
   ['offers', 'Desk lamp', { userId: 'anna' }],
   ['posts/[id]', 'Che bello!', { parameter: 'vibe' }],
   ['posts/flashes/[id]', 'Coffee at five?', { parameter: 'flash' }],
+  ['posts/hub/[id]', 'Notes for Calculus 1', { parameter: 'notes' }],
   ['posts/new', 'Caption (optional)'],
   ['posts/new-announcement', /^Every verified student/, { userId: 'elena' }],
   ['profile', ROOM_TITLE],

@@ -24,7 +24,6 @@ export const core = {
     loadFailed: 'That didn’t load',
     loading: 'Loading',
     loadMore: 'Load more',
-    moreOptions: 'More options',
     needsConnection: 'You need a connection for this.',
     no: 'No',
     noConnection: 'No connection',

@@ -26,7 +26,6 @@ export const core: typeof english = {
     loadFailed: 'Caricamento non riuscito',
     loading: 'Caricamento',
     loadMore: 'Carica altri',
-    moreOptions: 'Altre opzioni',
     needsConnection: 'Serve una connessione.',
     no: 'No',
     noConnection: 'Nessuna connessione',

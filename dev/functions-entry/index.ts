@@ -1,3 +1,4 @@
+import './disableKeepAlive';
 import { createSmtpMailer } from '@cortile/functions/src/common/smtpMailer';
 import { createFunctions } from '@cortile/functions/src/createFunctions';
 import { appOrigin, ports } from '../backend/environment';

@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS, type Profile } from '@cortile/domain';
-import { useQuery } from '@tanstack/react-query';
-import { fetchProfile, fetchUniversities } from '../../services/profile/profileService';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import {
+  fetchProfile,
+  fetchUniversities,
+  fetchUniversity,
+} from '../../services/profile/profileService';
 import { useCurrentUser } from './useCurrentUser';
 
 export const PROFILES_KEY = ['profile'] as const;
@@ -37,5 +41,9 @@ export function useUniversities() {
 }
 
 export function useUniversity(universityId: string | null | undefined) {
-  return useUniversities().data?.find((university) => university.id === universityId);
+  return useQuery({
+    queryKey: ['university', universityId],
+    queryFn: universityId ? () => fetchUniversity(universityId) : skipToken,
+    staleTime: DAY_MS,
+  }).data;
 }

@@ -17,6 +17,10 @@ export function fetchProfile(userId: string) {
   return fetchRecord<Profile>(getDocumentReference('profiles', userId));
 }
 
+export function fetchUniversity(universityId: string) {
+  return fetchRecord<University>(getDocumentReference('universities', universityId));
+}
+
 export function fetchUniversities() {
   return fetchRecords<University>(query(getCollectionReference('universities'), orderBy('name')));
 }

@@ -1,13 +1,10 @@
 import { AppError, getDefaultBoard } from '@cortile/domain';
-import { defineCallable } from '../common/defineCallable';
+import { defineModeratorCallable } from '../common/defineCallable';
 import { publishPost } from '../feed/publishPost';
 
-export const createAnnouncement = defineCallable(
+export const createAnnouncement = defineModeratorCallable(
   'createAnnouncement',
   async (services, { postId, universityId, text }, caller) => {
-    if (caller.role !== 'moderator') {
-      throw new AppError('not_allowed', `Role ${caller.role} cannot post an announcement.`);
-    }
     if (!(await services.db.doc(`universities/${universityId}`).get()).exists) {
       throw new AppError('invalid_input', `Unknown universityId ${universityId}.`);
     }

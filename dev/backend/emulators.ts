@@ -10,6 +10,8 @@ const LOCK_TIMEOUT_MS = 90_000;
 const READY_PATTERN = /All emulators ready/;
 const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|Error:/;
 
+type EmulatorOptions = { withFunctions: boolean; extraArgs?: string[]; signal?: AbortSignal };
+
 /** The CLI resolves paths against the configuration file, so the shifted copy sits at the root. */
 function writeShiftedConfiguration(): string {
   const file = path.join(ROOT_DIRECTORY, `.firebase.dev.${portOffset}.json`);
@@ -36,13 +38,18 @@ function createCliEnvironment(): Record<string, string> {
 }
 
 /** Resolves once the emulators accept requests. `exited` settles if they stop afterwards. */
-export function startEmulators(withFunctions: boolean): Promise<{ exited: Promise<void> }> {
+export function startEmulators({
+  withFunctions,
+  extraArgs = [],
+  signal,
+}: EmulatorOptions): Promise<{ exited: Promise<void> }> {
   const args = [
     'emulators:start',
     '--project',
     PROJECT_ID,
     '--config',
     writeShiftedConfiguration(),
+    ...extraArgs,
   ];
   // With the inspector on, all functions share one process instead of cold-starting one each.
   const selection = withFunctions
@@ -53,6 +60,7 @@ export function startEmulators(withFunctions: boolean): Promise<{ exited: Promis
     let startupLines: string[] | null = [];
     const exited = runProcess('firebase', [...args, ...selection], {
       env: createCliEnvironment(),
+      signal,
       onLine(line) {
         startupLines?.push(line);
         if (PROBLEM_PATTERN.test(line)) console.error(`[emulators] ${line}`);
@@ -68,7 +76,16 @@ export function startEmulators(withFunctions: boolean): Promise<{ exited: Promis
   });
 }
 
-/** For bulk writes, whose triggers would occupy the functions for minutes. */
+/** Starts the emulators, runs `task`, and resolves once they have stopped. */
+export async function runWithEmulators(options: EmulatorOptions, task: () => Promise<void>) {
+  const controller = new AbortController();
+  const { exited } = await startEmulators({ ...options, signal: controller.signal });
+  await task();
+  controller.abort();
+  await exited;
+}
+
+/** The emulator still sends each event before discarding it, so this does not suit bulk writes. */
 export async function runWithoutTriggers(writeData: () => Promise<unknown>): Promise<void> {
   const hubUrl = `${getOrigin(ports.hub)}/functions`;
   await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: 'PUT' });

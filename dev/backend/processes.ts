@@ -8,14 +8,20 @@ type ProcessOptions = {
   env?: Record<string, string>;
   /** Receives each output line. Without it, output goes to the terminal. */
   onLine?: (line: string) => void;
+  /** Interrupts the process when aborted. */
+  signal?: AbortSignal;
 };
 
 const children = new Set<ChildProcess>();
 let isExiting = false;
 
+function interruptProcess(child: ChildProcess): void {
+  if (child.pid) process.kill(-child.pid, 'SIGINT');
+}
+
 /** Resolves when the process exits with code 0, and rejects on any other exit. */
 export async function runProcess(command: string, args: string[], options: ProcessOptions = {}) {
-  const { cwd = ROOT_DIRECTORY, env, onLine } = options;
+  const { cwd = ROOT_DIRECTORY, env, onLine, signal } = options;
   const output = onLine ? 'pipe' : 'inherit';
   // Its own process group: a second SIGINT, from the terminal, would make the Firebase CLI exit
   // without stopping Java.
@@ -26,6 +32,7 @@ export async function runProcess(command: string, args: string[], options: Proce
     detached: true,
   });
   children.add(child);
+  signal?.addEventListener('abort', () => interruptProcess(child));
   for (const input of [child.stdout, child.stderr]) {
     if (input && onLine) createInterface({ input }).on('line', onLine);
   }
@@ -48,7 +55,7 @@ async function stopAndExit(exitCode: number): Promise<void> {
   isExiting = true;
   await Promise.all(
     [...children].map((child) => {
-      if (child.pid) process.kill(-child.pid, 'SIGINT');
+      interruptProcess(child);
       return once(child, 'exit');
     }),
   );

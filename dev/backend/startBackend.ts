@@ -30,7 +30,8 @@ async function bundleDevFunctions(entry: string, shouldWatch: boolean): Promise<
   await (shouldWatch ? bundler.watch() : bundler.dispose());
 }
 
-export async function startBackend({
+/** Builds what the emulators load, and starts the servers that the functions use. */
+export async function prepareBackend({
   withFunctions,
   functionsEntry = 'dev/functions-entry/index.ts',
   shouldWatch = false,
@@ -41,5 +42,9 @@ export async function startBackend({
   if (shouldWatch) watch(RULES_DIRECTORY, writeFirestoreConfiguration);
   if (withFunctions) await bundleDevFunctions(functionsEntry, shouldWatch);
   await startDevServer(onMail);
-  return startEmulators(withFunctions);
+}
+
+export async function startBackend(options: BackendOptions) {
+  await prepareBackend(options);
+  return startEmulators(options);
 }

@@ -1,13 +1,16 @@
 import { createRequire } from 'node:module';
 
-const NODE_TRANSFORM = {
-  '\\.ts$': [
-    'babel-jest',
-    {
-      presets: ['@babel/preset-typescript'],
-      plugins: ['@babel/plugin-transform-modules-commonjs'],
-    },
-  ],
+const firestoreManifest = createRequire(import.meta.url)('@firebase/firestore/package.json');
+
+const NODE_TRANSFORMER = [
+  'babel-jest',
+  { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+];
+
+// The build that phones run. The Node build listens over gRPC, and the emulator corrupts a gRPC
+// stream when a write coincides with adding or removing one of its listeners.
+const PHONE_FIRESTORE_MAPPING = {
+  '^@?firebase/firestore$': `<rootDir>/node_modules/@firebase/firestore/${firestoreManifest['react-native']}`,
 };
 
 // These packages ship untranspiled sources or ES modules.
@@ -23,8 +26,18 @@ function createNodeProject(displayName, directories) {
     ...SHARED_OPTIONS,
     displayName,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
-    transform: NODE_TRANSFORM,
+    transform: { '\\.ts$': NODE_TRANSFORMER },
     coveragePathIgnorePatterns: ['\\.tsx$'],
+  };
+}
+
+function createServicesProject() {
+  return {
+    ...createNodeProject('services', ['mobile/__test__/services']),
+    testEnvironment: '<rootDir>/mobile/__test__/services/support/environment.mjs',
+    moduleNameMapper: PHONE_FIRESTORE_MAPPING,
+    transform: { '\\.(ts|rn\\.js)$': NODE_TRANSFORMER },
+    transformIgnorePatterns: [],
   };
 }
 
@@ -58,11 +71,7 @@ function createScreensProject(platform) {
     testMatch: [`${directory}/*.test.{ts,tsx}`],
     testEnvironment: `${directory}/support/environment.mjs`,
     setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${directory}/support/nativeModules.ts`],
-    // Firestore's React Native build needs the native XMLHttpRequest; its Node build uses gRPC.
-    moduleNameMapper: {
-      '^@?firebase/firestore$': createRequire(import.meta.url).resolve('@firebase/firestore'),
-    },
-    transformIgnorePatterns: [...project.transformIgnorePatterns, '/@firebase/firestore/'],
+    moduleNameMapper: PHONE_FIRESTORE_MAPPING,
   };
 }
 
@@ -81,7 +90,7 @@ export default {
     // These need the emulators, which `npm test` starts.
     createNodeProject('rules', ['firestore/__test__']),
     createNodeProject('functions', ['functions/__test__']),
-    createNodeProject('services', ['mobile/__test__/services']),
+    createServicesProject(),
     createScreensProject('ios'),
     createScreensProject('android'),
     // This one also needs an S3-compatible server.

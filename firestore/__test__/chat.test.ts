@@ -14,7 +14,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildMessageDocument } from '../../dev/seed/builders/conversation';
 import { isAllowed, setUpRules } from './support/rulesHarness';

@@ -8,7 +8,7 @@ import {
   MEETING_PLACE_LENGTH,
   toMeeting,
 } from '@cortile/domain';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildMessageDocument } from '../../dev/seed/builders/conversation';
 import { buildProposal } from '../../dev/seed/builders/proposal';

@@ -7,7 +7,7 @@ import {
   getDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import {
   buildCommentDocument,

@@ -11,7 +11,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildListingContent, buildListingDocument } from '../../dev/seed/builders/listing';
 import { ACTIVE_CALLERS, isAllowed, setUpRules } from './support/rulesHarness';

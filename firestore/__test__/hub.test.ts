@@ -1,5 +1,12 @@
 import { getDefaultBoard } from '@cortile/domain';
-import { collection, collectionGroup, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  doc,
+  getDoc,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import {
   buildCommentDocument,

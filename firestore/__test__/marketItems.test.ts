@@ -11,7 +11,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildItemContent, buildItemDocument } from '../../dev/seed/builders/item';
 import { ACTIVE_CALLERS, isAllowed, setUpRules } from './support/rulesHarness';

@@ -17,7 +17,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildItemDocument, buildOfferDocument } from '../../dev/seed/builders/item';
 import { isAllowed, setUpRules } from './support/rulesHarness';

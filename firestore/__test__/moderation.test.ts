@@ -15,7 +15,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildUser } from '../../dev/seed/accounts';
 import { buildMessageDocument } from '../../dev/seed/builders/conversation';
 import { buildItemDocument } from '../../dev/seed/builders/item';

@@ -9,7 +9,7 @@ import {
   getDocs,
   setDoc,
   updateDoc,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { isAllowed, setUpRules } from './support/rulesHarness';
 
 const INBOX_PATH = 'users/owner/notifications';

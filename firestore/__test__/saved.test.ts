@@ -20,7 +20,7 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import {
   buildHousingCriteria,
   buildMarketCriteria,

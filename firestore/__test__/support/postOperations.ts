@@ -7,7 +7,7 @@ import {
   serverTimestamp,
   setDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildCommentDocument, buildPostContent } from '../../../dev/seed/builders/post';
 
 export function createPost(db, authorId, content = {}, fields = {}) {

@@ -1,7 +1,20 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore/lite';
+import { ports } from '../../../dev/backend/environment';
+import { HOST } from '../../../dev/ports';
 import { buildUser } from '../../../dev/seed/accounts';
 import { buildRules } from '../../buildRules';
+
+const PROJECT_ID = `demo-rules-${process.env.JEST_WORKER_ID}`;
+// The emulator skips the rules for this token.
+const ADMIN_TOKEN = 'owner';
 
 /** Each name is also that caller's uid. `newcomer` is signed in but has no user document. */
 export const CALLERS = [
@@ -23,19 +36,24 @@ export function isAllowed(request) {
   );
 }
 
+/** The Lite SDK sends one request per operation, so no stream outlives a test or mixes two results. */
+function createClient(name, mockUserToken) {
+  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }, name));
+  connectFirestoreEmulator(db, HOST, ports.firestore, { mockUserToken });
+  return db;
+}
+
 /** Before each test, resets the database to the callers' accounts and `getDocuments()`. */
 export function setUpRules(getDocuments = () => ({})) {
   let environment;
+  const adminDatabase = createClient('admin', ADMIN_TOKEN);
   const databases = new Map();
 
   /** Writes `{ [path]: data }` with the rules off. */
   function seedDocuments(documents) {
-    return environment.withSecurityRulesDisabled(async (context) => {
-      const db = context.firestore();
-      const batch = writeBatch(db);
-      for (const [path, data] of Object.entries(documents)) batch.set(doc(db, path), data);
-      await batch.commit();
-    });
+    const batch = writeBatch(adminDatabase);
+    for (const [path, data] of Object.entries(documents)) batch.set(doc(adminDatabase, path), data);
+    return batch.commit();
   }
 
   async function resetDatabase(overrides = {}) {
@@ -53,11 +71,8 @@ export function setUpRules(getDocuments = () => ({})) {
 
   function getDatabase(caller) {
     if (!databases.has(caller)) {
-      const context =
-        caller === 'signedOut'
-          ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(caller);
-      databases.set(caller, context.firestore());
+      const token = caller === 'signedOut' ? undefined : { sub: caller };
+      databases.set(caller, createClient(caller, token));
     }
     return databases.get(caller);
   }
@@ -90,12 +105,11 @@ export function setUpRules(getDocuments = () => ({})) {
   beforeAll(async () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-rules-${process.env.JEST_WORKER_ID}`,
+      projectId: PROJECT_ID,
       firestore: { rules: buildRules() },
     });
   });
   beforeEach(() => resetDatabase());
-  afterAll(() => environment.cleanup());
 
   return { getDatabase, seedDocuments, listAllowedCallers };
 }

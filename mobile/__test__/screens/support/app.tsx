@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
-import { getDocFromServer } from 'firebase/firestore';
+import { getDocFromServer, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Profiler } from 'react';
 import { getOrigin, HOST } from '../../../../dev/ports';
@@ -64,6 +64,8 @@ export function setUpApp({ sharesDatabase = false } = {}) {
       .spyOn(console, level)
       .mockImplementation((...args) => consoleMessages.push(format(...args).slice(0, 500)));
   }
+  // Firestore warns of each refused commit, also of a transaction conflict that it then retries.
+  setLogLevel('error');
   configure({ asyncUtilTimeout: 30_000 });
 
   (sharesDatabase ? beforeAll : beforeEach)(connectBackend);

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import { register } from 'tsx/cjs/api';
+import { addXmlHttpRequest } from '../../services/support/environment.mjs';
 
 function requireTypeScript(path) {
   const unregister = register();
@@ -15,7 +16,7 @@ function requireTypeScript(path) {
  * Runs the backend outside the test's sandbox, where React Native's globals and module resolution
  * would break the Admin SDK.
  */
-export default class ScreensEnvironment extends ReactNativeEnvironment {
+export default class ScreensEnvironment extends addXmlHttpRequest(ReactNativeEnvironment) {
   timers = [];
 
   /** The query cache schedules evictions days ahead, which would keep the worker alive. */

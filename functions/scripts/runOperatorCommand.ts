@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { seedReferenceData } from '../src/profile/referenceData';
 import { S3_SETTING_SCHEMAS, toS3Settings } from '../src/releaseDependencies';
 import { configureBucket } from './configureBucket';
+import { removeBoard } from './removeBoard';
 import { setUserRole } from './setUserRole';
 
 type CommandContext = { getDb: () => Firestore; environment: NodeJS.ProcessEnv };
@@ -47,6 +48,16 @@ const COMMANDS = new Map<string, Command>([
   ],
   ['grant-moderator', defineRoleCommand('moderator')],
   ['revoke-moderator', defineRoleCommand('student')],
+  [
+    'remove-board',
+    {
+      parameters: ['<universityId>', '<name>'],
+      async run({ getDb }, universityId, name) {
+        const postCount = await removeBoard(getDb(), universityId, name);
+        return `Removed the board and moved ${postCount} post(s) to General.`;
+      },
+    },
+  ],
 ]);
 
 export async function runOperatorCommand(

@@ -1,8 +1,10 @@
+import { buildPostDocument } from '../../../dev/seed/builders/post';
 import universities from '../../data/universities.json';
 import { runOperatorCommand } from '../../scripts/runOperatorCommand';
+import { ensureBoard } from '../../src/hub/ensureBoard';
 import { setUpFunctions } from '../support/functionsHarness';
 
-const { db, createUser, getData } = setUpFunctions();
+const { db, createUser, getData, seedBulk } = setUpFunctions();
 
 const runCommand = (...args) => runOperatorCommand(args, { getDb: () => db, environment: {} });
 
@@ -46,6 +48,26 @@ test('revokes the role of a suspended account but does not grant it', async () =
   await runCommand('revoke-moderator', email);
   await expect(runCommand('grant-moderator', email)).rejects.toThrow('status suspended');
   expect((await getData('users/anna')).role).toBe('student');
+});
+
+test('removes one university’s board, and moves its posts to General', async () => {
+  const board = await ensureBoard(db, 'sapienza', 'Probabilità');
+  const namesake = await ensureBoard(db, 'unicas', 'Probabilità');
+  const post = { ...buildPostDocument('anna'), boardId: board.id };
+  await seedBulk(201, (index) => [`posts/${index}`, post]);
+  await db.doc('posts/other').set({ ...post, boardId: namesake.id });
+
+  expect(await runCommand('remove-board', 'sapienza', ' PROBABILITA ')).toContain('201 post(s)');
+  expect(await getData(`boards/${board.id}`)).toBeUndefined();
+  const movedPosts = await db.collection('posts').where('boardId', '==', 'sapienza_general').get();
+  expect(movedPosts.size).toBe(201);
+  expect(await getData(`boards/${namesake.id}`)).toBeDefined();
+});
+
+test('refuses to remove a default or unknown board', async () => {
+  await expect(runCommand('remove-board', 'sapienza', 'Generale')).rejects.toThrow('default board');
+  await expect(runCommand('remove-board', 'sapienza', 'Fisica')).rejects.toThrow('no board named');
+  expect(await getData('boards/sapienza_general')).toBeDefined();
 });
 
 test.each([[[]], [['promote']], [['grant-moderator']], [['grant-moderator', 'a@b.it', 'c@d.it']]])(

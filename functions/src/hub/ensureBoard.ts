@@ -11,7 +11,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { toBoardFields } from './boardFields';
 
 /** Derived from the name's key, so two spellings of one name cannot make two boards. */
-function deriveBoardId(universityId: string, name: string): string {
+export function deriveBoardId(universityId: string, name: string): string {
   const key = getBoardKey(name);
   const defaultKind = DEFAULT_BOARD_KINDS.find((kind) =>
     Object.values(DEFAULT_BOARD_NAMES[kind]).map(getBoardKey).includes(key),

@@ -5,7 +5,6 @@ import { getAreaOptions } from '../../utils/housing/listingText';
 import { toggleValue } from '../../utils/toggleValue';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Flex';
 import { OptionList } from '../ui/OptionList';
 import { Sheet } from '../ui/Sheet';
 
@@ -20,19 +19,21 @@ export function AreaPickerSheet({ city, initialAreaIds, onClose }: Props) {
   const { t } = useTranslation();
   const [areaIds, setAreaIds] = useState(initialAreaIds);
   const handleClose = () => onClose(areaIds);
+  const footer = (
+    <>
+      <AppText color="textMuted" grow>
+        {areaIds.length < MAX_FILTER_AREAS
+          ? t('housing.selectedAreas', { count: areaIds.length })
+          : t('housing.areaLimit', { max: MAX_FILTER_AREAS })}
+      </AppText>
+      {areaIds.length > 0 && (
+        <Button variant="text" label={t('common.clear')} onPress={() => setAreaIds([])} />
+      )}
+      <Button label={t('common.done')} onPress={handleClose} />
+    </>
+  );
   return (
-    <Sheet title={t('housing.areas')} onClose={handleClose} isTall>
-      <Row gap={8}>
-        <AppText color="textMuted" grow>
-          {areaIds.length < MAX_FILTER_AREAS
-            ? t('housing.selectedAreas', { count: areaIds.length })
-            : t('housing.areaLimit', { max: MAX_FILTER_AREAS })}
-        </AppText>
-        {areaIds.length > 0 && (
-          <Button variant="text" label={t('common.clear')} onPress={() => setAreaIds([])} />
-        )}
-        <Button label={t('common.done')} onPress={handleClose} />
-      </Row>
+    <Sheet title={t('housing.areas')} onClose={handleClose} footer={footer} isTall>
       <OptionList
         role="checkbox"
         options={getAreaOptions(city)}

@@ -24,8 +24,18 @@ type Props<Values extends PriceTexts, Filters> = Readonly<{
 export function FilterSheet<Values extends PriceTexts, Filters>(props: Props<Values, Filters>) {
   const { form, emptyValues, priceLabels, applyLabel, onApply, onClose, children } = props;
   const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button
+        variant="outlined"
+        label={t('common.clear')}
+        onPress={() => form.reset(emptyValues)}
+      />
+      <Button label={applyLabel} onPress={form.handleSubmit(onApply)} grow />
+    </>
+  );
   return (
-    <Sheet title={t('common.filters')} onClose={onClose}>
+    <Sheet title={t('common.filters')} onClose={onClose} footer={footer}>
       <Row gap={12} align="flex-start">
         {PRICE_FIELDS.map((name) => (
           <Column key={name} grow>
@@ -38,14 +48,6 @@ export function FilterSheet<Values extends PriceTexts, Filters>(props: Props<Val
         ))}
       </Row>
       {children}
-      <Row gap={8}>
-        <Button
-          variant="outlined"
-          label={t('common.clear')}
-          onPress={() => form.reset(emptyValues)}
-        />
-        <Button label={applyLabel} onPress={form.handleSubmit(onApply)} grow />
-      </Row>
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from '../../styles/theme';
 import { useStyles } from '../../styles/ui/Sheet.styles';
@@ -17,6 +18,8 @@ type Props = Readonly<{
   onClose: () => void;
   /** A fixed height, for content whose length changes as the user types. */
   isTall?: boolean;
+  /** A row of buttons that stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }>;
 
@@ -42,12 +45,13 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 }
 
 /** Open while mounted. The modal traps focus, and closes on Escape and on Android's back button. */
-export function Sheet({ title, onClose, isTall, children }: Props) {
+export function Sheet({ title, onClose, isTall, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { insets } = useTheme();
   const { height } = useWindowDimensions();
   const [isCovered, setIsCovered] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const setIsParentCovered = use(ParentSheetContext);
 
   useEffect(() => {
@@ -81,11 +85,13 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
           onClose={onClose}
           style={styles.sheet}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <ToneScope tone="primary">
+          <ToneScope tone="primary">
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
+              // A browser then scrolls a focused control clear of the footer.
+              style={{ scrollPaddingBottom: footerHeight } as ViewStyle}
+            >
               <Row gap={8}>
                 <AppText role="heading" variant="heading" grow>
                   {title}
@@ -95,8 +101,19 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
               <InputComponentContext value={SheetInput}>
                 <ParentSheetContext value={setIsCovered}>{children}</ParentSheetContext>
               </InputComponentContext>
-            </ToneScope>
-          </BottomSheetScrollView>
+              {!!footer && <View style={{ height: footerHeight }} />}
+            </BottomSheetScrollView>
+            {/* The library sizes the sheet by its scroll content, so the footer overlaps a spacer there. */}
+            {!!footer && (
+              <Row
+                gap={8}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={[styles.footer, { marginTop: -footerHeight }]}
+              >
+                {footer}
+              </Row>
+            )}
+          </ToneScope>
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>

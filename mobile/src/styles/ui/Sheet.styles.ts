@@ -19,4 +19,13 @@ export const useStyles = createStyles(({ colors, insets }) => ({
     backgroundColor: colors.primaryContainer,
   },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER + insets.bottom },
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.primaryContainer,
+    paddingTop: 12,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GUTTER + insets.bottom,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -8,7 +8,7 @@ test('the safety banner opens the renting guide offline', async ({ openStudent }
   const { page } = await openStudent('Bruno');
   await page.getByRole('link', { name: 'Room with a desk' }).click();
   await page.context().setOffline(true);
-  await getButton(page, 'Renting in Italy').click();
+  await page.getByRole('link', { name: 'Never pay before seeing the place' }).click();
   await expect(page.getByRole('heading', { name: 'If you can’t visit yet' })).toBeVisible();
   await expect(getText(page, /caps the deposit .* at three months’ rent/)).toBeVisible();
   expect(

@@ -171,7 +171,7 @@ test('a suspicious listing shows its warnings, and its photos open full screen',
   await pressControl('Previous photo');
   await findText('1 / 2');
   await pressBack();
-  await pressControl('Renting in Italy');
+  await pressControl(/Never pay before seeing the place/);
   await findText('See it, sign, then pay');
 });
 

@@ -1,5 +1,4 @@
 import { buildReportTarget, type Listing } from '@cortile/domain';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CostBreakdown } from '../../components/housing/CostBreakdown';
 import { DepositCapNotice } from '../../components/housing/DepositCapNotice';
@@ -9,6 +8,7 @@ import { ListingStatusNotice } from '../../components/housing/ListingStatusNotic
 import { LowRentNotice } from '../../components/housing/LowRentNotice';
 import { RentComparison } from '../../components/housing/RentComparison';
 import { RentLine } from '../../components/housing/RentLine';
+import { SafetyBanner } from '../../components/housing/SafetyBanner';
 import { ReportButton } from '../../components/moderation/ReportButton';
 import { UserCard } from '../../components/profile/UserCard';
 import { FavoriteButton } from '../../components/saved/FavoriteButton';
@@ -18,7 +18,6 @@ import { DetailLayout } from '../../components/ui/DetailLayout';
 import { Column, Row } from '../../components/ui/Flex';
 import { Icon } from '../../components/ui/Icon';
 import { MenuButton } from '../../components/ui/MenuButton';
-import { Notice } from '../../components/ui/Notice';
 import { RecordFallback } from '../../components/ui/RecordFallback';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useUserId } from '../../hooks/auth/useUserId';
@@ -38,14 +37,7 @@ function ListingDetail({ listing }: Readonly<{ listing: Listing }>) {
   // The safety banner is in the footer, so that no scroll position hides it.
   const footer = (
     <>
-      <Notice
-        icon="shield-checkmark"
-        title={t('housing.safetyTitle')}
-        message={t('housing.safetyMessage')}
-        actions={[
-          { label: t('housing.guide.title'), onPress: () => router.push('/renting-guide') },
-        ]}
-      />
+      <SafetyBanner />
       {isOwner ? (
         <ListingOwnerActions listing={listing} />
       ) : (

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/page';
 
-test('Space operates switches, radios, checkboxes and tabs, and a sheet returns the focus', async ({
+test('Space and the arrow keys operate switches, radios, checkboxes and tabs, and a sheet returns the focus', async ({
   openStudent,
 }) => {
   const { page } = await openStudent('Anna');
@@ -15,6 +15,10 @@ test('Space operates switches, radios, checkboxes and tabs, and a sheet returns 
     await sheet.getByRole(role, { name }).press('Space');
     await expect(sheet.getByRole(role, { name })).toBeChecked();
   }
+  await page.keyboard.press('ArrowRight');
+  await expect(sheet.getByRole('radio', { name: 'Takeover', checked: true })).toBeFocused();
+  await page.keyboard.press('ArrowRight');
+  await expect(sheet.getByRole('radio', { name: 'All', checked: true })).toBeFocused();
 
   await getButton(sheet, 'All areas…').press('Enter');
   await sheet.getByRole('checkbox', { name: 'Centocelle' }).press('Space');
@@ -25,9 +29,12 @@ test('Space operates switches, radios, checkboxes and tabs, and a sheet returns 
   await page.keyboard.press('Escape');
   await expect(getButton(page, 'Filters')).toBeFocused();
 
-  await page.getByRole('tab', { name: 'Market' }).press('Space');
+  await page.getByRole('tab', { name: 'Housing' }).press('ArrowRight');
+  await page.keyboard.press('Space');
   await getButton(page, 'City: Rome').press('Space');
-  await sheet.getByRole('radio', { name: 'Cassino' }).press('Space');
+  await sheet.getByRole('radio', { name: 'Rome' }).press('ArrowUp');
+  await expect(sheet.getByRole('radio', { name: 'Cassino', checked: false })).toBeFocused();
+  await page.keyboard.press('Space');
   await expect(getButton(page, 'City: Cassino')).toBeFocused();
   await expect(sheet).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Market' })).toBeVisible();

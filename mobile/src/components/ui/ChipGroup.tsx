@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStyles } from '../../styles/ui/ChipGroup.styles';
 import type { Option } from '../../types/ui';
 import { Chip } from './Chip';
+import { OptionGroup } from './OptionGroup';
 
 type Props<Value> = Readonly<{
   label: string;
@@ -15,9 +16,10 @@ type Props<Value> = Readonly<{
 export function ChipGroup<Value>({ label, options, value, onChange, isScrollable }: Props<Value>) {
   const styles = useStyles();
   const group = (
-    <View
+    <OptionGroup
       role="radiogroup"
       aria-label={label}
+      selectsOnFocus
       style={[styles.group, !isScrollable && styles.wrapped]}
     >
       {options.map((option) => (
@@ -29,7 +31,7 @@ export function ChipGroup<Value>({ label, options, value, onChange, isScrollable
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </OptionGroup>
   );
   if (!isScrollable) return group;
   return (

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Flex';
 import { ListRow } from './ListRow';
+import { OptionGroup } from './OptionGroup';
 import { SearchBar } from './SearchBar';
 
 export const MIN_SEARCHABLE_OPTIONS = 8;
@@ -48,20 +49,22 @@ export function OptionList<Value>({
         </AppText>
       ) : (
         <Card>
-          {matches.map(({ value, ...option }) => {
-            const isSelected = selectedValues.includes(value);
-            return (
-              <ListRow
-                key={String(value)}
-                {...option}
-                role={role}
-                aria-checked={isSelected}
-                disabled={!isSelected && selectedValues.length >= maxSelectedCount}
-                trailingIcon={ICONS[role][isSelected ? 'checked' : 'unchecked']}
-                onPress={() => onSelect(value)}
-              />
-            );
-          })}
+          <OptionGroup role={role === 'radio' ? 'radiogroup' : 'group'}>
+            {matches.map(({ value, ...option }) => {
+              const isSelected = selectedValues.includes(value);
+              return (
+                <ListRow
+                  key={String(value)}
+                  {...option}
+                  role={role}
+                  aria-checked={isSelected}
+                  disabled={!isSelected && selectedValues.length >= maxSelectedCount}
+                  trailingIcon={ICONS[role][isSelected ? 'checked' : 'unchecked']}
+                  onPress={() => onSelect(value)}
+                />
+              );
+            })}
+          </OptionGroup>
         </Card>
       )}
     </>

@@ -5,6 +5,7 @@ import { useStyles } from '../../styles/ui/TabBar.styles';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
+import { OptionGroup } from './OptionGroup';
 import { Touchable } from './Touchable';
 
 export type TabItem = {
@@ -29,7 +30,7 @@ export function TabBar({ tabs, state, navigation }: Props) {
 
   return (
     <View role="navigation" style={styles.bar}>
-      <View role="tablist" style={styles.tabs}>
+      <OptionGroup role="tablist" style={styles.tabs}>
         {tabs.map(({ name, label, icon, badgeCount = 0 }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'accentText' : 'textMuted';
@@ -61,7 +62,7 @@ export function TabBar({ tabs, state, navigation }: Props) {
             </Touchable>
           );
         })}
-      </View>
+      </OptionGroup>
     </View>
   );
 }

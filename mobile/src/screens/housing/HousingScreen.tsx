@@ -69,7 +69,7 @@ export function HousingScreen() {
           action: filterCount > 0 ? clearAction : undefined,
         }}
       />
-      <AddButton label={t('housing.post')} onPress={() => router.push('/listings/new')} />
+      <AddButton label={t('housing.post')} onPress={() => router.push('/listings/new')} isWide />
       {openSheet === 'areas' && (
         <AreaPickerSheet
           city={city}

@@ -64,7 +64,7 @@ export function MarketScreen() {
           action: isFiltered ? clearAction : undefined,
         }}
       />
-      <AddButton label={t('market.sell')} onPress={() => router.push('/items/new')} />
+      <AddButton label={t('market.sell')} onPress={() => router.push('/items/new')} isWide />
       {isFilterSheetOpen && (
         <MarketFilterSheet
           filters={search}

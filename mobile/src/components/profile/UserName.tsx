@@ -16,7 +16,7 @@ export function UserName({ profile, variant = 'cardTitle' }: Props) {
   const { t } = useTranslation();
   return (
     <Row gap={4} style={{ flexShrink: 1 }}>
-      <AppText variant={variant} numberOfLines={1}>
+      <AppText variant={variant} numberOfLines={variant === 'heading' ? 2 : 1}>
         {getDisplayName(profile) ?? '…'}
       </AppText>
       {profile?.verified && (

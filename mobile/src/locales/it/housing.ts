@@ -77,7 +77,7 @@ export const housing: typeof english = {
   safetyTitle: 'Mai pagare prima della visita',
   safetyMessage: 'Prima la visita e il contratto, poi la cauzione.',
   messagePoster: 'Scrivi a chi affitta',
-  markTaken: 'Segna affittato',
+  markTaken: 'Affittato',
   reopen: 'Riapri annuncio',
   deleteTitle: 'Eliminare l’annuncio?',
   deleteMessage: '“{{title}}” e le sue foto saranno eliminati per sempre.',

@@ -112,7 +112,7 @@ export const moderation: typeof english = {
     },
   },
   case: {
-    title: 'Verifica',
+    title: 'Revisione',
     gone: 'Questo caso non è disponibile',
     ownContent: 'Riguarda un tuo contenuto: deve decidere un altro moderatore.',
     snapshot: 'Al momento della segnalazione',

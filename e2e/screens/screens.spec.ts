@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { seedCampus } from '../../dev/seed';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { i18n } from '../../mobile/src/locales/i18n';
 import { signIn } from '../support/auth';
 import { db, expect, test } from '../support/fixtures';
 import { getButton, getText } from '../support/page';
@@ -10,21 +9,10 @@ import { buildLabelPattern, pressControl } from './actions';
 import { auditScreen, waitUntilIdle } from './audit';
 import { seedVariant } from './seed';
 import { STATES_BY_ACCOUNT } from './states';
-
-// SCREEN_VARIANTS lists <light|dark>-<en|it>-<width>, separated by commas.
-// SCREENSHOT_DIRECTORY receives a PNG of each state.
-const { SCREEN_VARIANTS = 'light-en-390,dark-it-320', SCREENSHOT_DIRECTORY } = process.env;
+import { saveScreenshot, VARIANTS } from './variants';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '../../mobile/app');
 const PARAMETER_PATTERN = /\[(.+)\]/;
-
-function parseVariant(name) {
-  const [, colorScheme, language, width] = /^(light|dark)-(en|it)-(\d+)$/.exec(name) ?? [];
-  if (!width) throw new Error(`SCREEN_VARIANTS: expected a value like dark-it-320, got "${name}".`);
-  const viewport = { width: Number(width), height: Number(width) < 360 ? 640 : 844 };
-  const locale = language === 'it' ? 'it-IT' : 'en-GB';
-  return { name, t: i18n.getFixedT(language), deviceOptions: { colorScheme, locale, viewport } };
-}
 
 async function signInAs(page, accountName, email) {
   const login = TEST_LOGINS.find(({ account }) => account.id === accountName);
@@ -66,8 +54,7 @@ async function auditVariant(openDevice, { name, t, deviceOptions }, { emails, id
       const title = `${name}/${state[0]}`;
       await test.step(title, async () => {
         await openState({ page, t, email, ids }, state);
-        if (SCREENSHOT_DIRECTORY)
-          await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${title}.png`) });
+        await saveScreenshot(page, title);
         expect.soft(await auditScreen(page), title).toEqual([]);
         await closeDialogs(page);
       });
@@ -89,12 +76,11 @@ test('the table of states covers every route', () => {
 });
 
 test('every screen is accessible and fits the viewport', async ({ openDevice }) => {
-  const variants = SCREEN_VARIANTS.split(',').map(parseVariant);
-  test.setTimeout(variants.length * 600_000);
+  test.setTimeout(VARIANTS.length * 600_000);
   await seedCampus(db);
-  const seeds = await Promise.all(variants.map(seedVariant));
+  const seeds = await Promise.all(VARIANTS.map(seedVariant));
 
   await Promise.all(
-    variants.map((variant, index) => auditVariant(openDevice, variant, seeds[index])),
+    VARIANTS.map((variant, index) => auditVariant(openDevice, variant, seeds[index])),
   );
 });

@@ -50,6 +50,8 @@ function createProviderProps(userId: string) {
 export function useAccountQueryClient() {
   const userId = useUserId();
   const [providerProps] = useState(() => createProviderProps(userId));
-  useEffect(() => () => providerProps.client.clear(), [providerProps]);
+  // Deferred until the persister has unsubscribed, or it would store the emptied cache. Android
+  // unmounts the app whenever it destroys the activity.
+  useEffect(() => () => queueMicrotask(() => providerProps.client.clear()), [providerProps]);
   return providerProps;
 }

@@ -3,6 +3,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Page } from '../types/data';
 import { getAccountStorage } from './accountStorage';
+import { QUERY_CACHE_KEY } from './queryCacheStorage';
 
 // Android reads at most 2 MB from one entry, and a UTF-16 unit takes up to 3 bytes.
 export const MAX_CACHE_LENGTH = 600_000;
@@ -54,7 +55,7 @@ export function serializeCache(client: PersistedClient): string {
 export function createQueryPersister(userId: string) {
   return createAsyncStoragePersister({
     storage: getAccountStorage(userId),
-    key: 'queries/v1',
+    key: QUERY_CACHE_KEY,
     serialize: serializeCache,
   });
 }

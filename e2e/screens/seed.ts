@@ -26,6 +26,16 @@ async function createReportedPost(authorId, reporterIds) {
   return buildCaseId(target);
 }
 
+async function createReportedPreset(sender, reporter) {
+  const conversationId = await createThread(reporter, sender, [
+    [reporter.id, { type: 'preset', presetId: 'contract' }],
+    [sender.id, { type: 'preset', presetId: 'contractUnregistered' }],
+  ]);
+  const target = buildReportTarget('message', 'message-1', sender.id, conversationId);
+  await createReport(db, reporter.id, target, { reason: 'scam' });
+  return buildCaseId(target);
+}
+
 /** Adds one variant's own accounts to the seeded campus, and looks up the generated ids. */
 export async function seedVariant() {
   const newStudent = await createStudent('Maria Vittoria Santangelo', {
@@ -49,6 +59,7 @@ export async function seedVariant() {
       $boardId: hubPost.get('boardId'),
       $hubPostId: hubPost.id,
       $caseId: await createReportedPost(newStudent.id, ['luca', 'sofia', 'yasmin']),
+      $presetCaseId: await createReportedPreset(recipient, await createStudent('Carla')),
       $reportId: await createReportedPost(recipient.id, [newStudent.id]),
       $conversationId: await createThread(newStudent, recipient),
     },

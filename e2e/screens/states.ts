@@ -110,8 +110,10 @@ const VERIFIED_STATES = [
 const MODERATOR_STATES = [
   ['queue', '/moderation', 'moderation.queue.reportCount_other'],
   ['case-listing', '/moderation/[listing_listing-scam]', 'moderation.case.snapshot'],
+  ['evidence-viewer', null, 'common.close', 'moderation.case.openPhoto'],
   ['decision-sheet', null, 'moderation.case.statedReason', 'moderation.actions.hide.label'],
   ['case-message', '/moderation/[message_ines_robert_listing_listing-scam_message-3]', 'moderation.case.reportedMessage'],
+  ['case-preset', '/moderation/[$presetCaseId]', 'chat.presets.contractUnregistered'],
   ['new-announcement', '/posts/new-announcement', 'hub.announcementHint'],
 ];
 

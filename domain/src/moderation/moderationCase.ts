@@ -1,3 +1,4 @@
+import type { ContentPreview } from '../chat';
 import { DAY_MS } from '../common';
 import { REPORT_REASONS, type ReportReason, type ReportTarget } from './report';
 
@@ -23,19 +24,21 @@ export const CASE_ACTIONS = [
 ] as const;
 export type CaseAction = (typeof CASE_ACTIONS)[number];
 
+/** A preset or a meeting response has no `text`: the app words it in the moderator's language. */
+export type EvidenceText = Omit<ContentPreview, 'type'>;
+
 /** One version of a target, as a reporter saw it. */
-export type TargetSnapshot = {
+export type TargetSnapshot = EvidenceText & {
   /** A digest of the content, so that each version is stored once. */
   id: string;
   title: string;
-  text: string;
   priceCents: number | null;
   /** Keys of the moderator-only copies of its files. */
   mediaKeys: string[];
   /** The copy of the first photo's thumbnail, for the queue. */
   thumbnailKey: string | null;
   /** The messages before a reported one, oldest first. `text` is empty for an attachment. */
-  contextMessages: { isFromOwner: boolean; text: string }[];
+  contextMessages: (EvidenceText & { isFromOwner: boolean })[];
 };
 
 export type Decision = {

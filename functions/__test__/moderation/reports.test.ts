@@ -184,6 +184,32 @@ test('a message is reported with the five before it, and hiding moves its conten
   expect((await getData(`conversations/${conversationId}`)).lastMessage.text).toBe(text);
 });
 
+test('evidence keeps what a preset or a meeting response said', async () => {
+  const conversationId = await createConversation(
+    db,
+    'anna',
+    { contextType: 'none', recipientId: 'seller' },
+    [
+      ['anna', { type: 'preset', presetId: 'visit' }],
+      [
+        'seller',
+        {
+          type: 'response',
+          proposalId: 'proposal',
+          kind: 'viewing',
+          startsAt: 0,
+          decision: 'declined',
+        },
+      ],
+    ],
+  );
+  const target = buildReportTarget('message', 'message-1', 'seller', conversationId);
+  await reportTarget(target, ['anna']);
+  expect((await fetchCase(target)).snapshots).toMatchObject([
+    { decision: 'declined', contextMessages: [{ presetId: 'visit', isFromOwner: false }] },
+  ]);
+});
+
 test('evidence outlives an edit and a deletion, for moderators only, until 30 days after closing', async () => {
   const photos = [await backend.uploadFile('seller', 'public/seller/lamp.jpg')];
   await createItem('lamp', { photos });

@@ -7,7 +7,7 @@ import {
   getThumbnailPath,
   toRecordOrNull,
 } from '@cortile/domain';
-import type { ModerationCase, Report, TargetSnapshot } from '@cortile/domain';
+import type { EvidenceText, ModerationCase, Report, TargetSnapshot } from '@cortile/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { defineModeratorCallable } from '../common/defineCallable';
 import type { Services } from '../common/services';
@@ -15,11 +15,10 @@ import { getCaseReference, requireCase } from './cases';
 import { getTargetReference } from './hiding';
 
 /** The fields in which any type of target holds what its owner wrote. */
-type TargetFields = {
+type TargetFields = Partial<EvidenceText> & {
   id: string;
   title?: string;
   displayName?: string;
-  text?: string;
   description?: string;
   course?: string | null;
   place?: string;
@@ -35,10 +34,19 @@ export function getEvidencePrefix(caseId: string): string {
   return `evidence/${caseId}/`;
 }
 
+function extractText(fields: TargetFields): EvidenceText {
+  const { course, description, text, place, presetId, decision } = fields;
+  return {
+    text: [course, description, text, place].filter(Boolean).join('\n'),
+    ...(presetId && { presetId }),
+    ...(decision && { decision }),
+  };
+}
+
 function extractContent(fields: TargetFields) {
   return {
     title: fields.title ?? fields.displayName ?? '',
-    text: [fields.course, fields.description, fields.text, fields.place].filter(Boolean).join('\n'),
+    ...extractText(fields),
     priceCents: fields.priceMonthly ? fields.priceMonthly * 100 : (fields.price ?? null),
     mediaUrls: fields.photos ?? [fields.avatarUrl ?? fields.mediaUrl ?? []].flat(),
   };
@@ -52,7 +60,7 @@ async function fetchContextMessages(message: DocumentSnapshot, ownerId: string) 
     .get();
   return docs.reverse().map((document) => ({
     isFromOwner: document.get('senderId') === ownerId,
-    text: extractContent({ ...document.data(), id: document.id }).text,
+    ...extractText({ ...document.data(), id: document.id }),
   }));
 }
 

@@ -1,11 +1,11 @@
-import { getCaseExcerpt, type ModerationCase } from '@cortile/domain';
+import type { ModerationCase } from '@cortile/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useEvidenceUrls } from '../../hooks/moderation/useCases';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useStyles } from '../../styles/moderation/CaseRow.styles';
 import { formatTimestamp } from '../../utils/format';
-import { formatReportSummary } from '../../utils/moderation/caseText';
+import { formatReportSummary, getEvidenceText } from '../../utils/moderation/caseText';
 import { UserName } from '../profile/UserName';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -15,9 +15,10 @@ import { CaseTags } from './CaseTags';
 export function CaseRow({ moderationCase }: Readonly<{ moderationCase: ModerationCase }>) {
   const styles = useStyles();
   const owner = useProfile(moderationCase.targetOwnerId);
-  const thumbnailKey = moderationCase.snapshots[0]?.thumbnailKey;
+  const [snapshot] = moderationCase.snapshots;
+  const thumbnailKey = snapshot?.thumbnailKey;
   const uri = useEvidenceUrls(moderationCase)?.[thumbnailKey ?? ''];
-  const excerpt = getCaseExcerpt(moderationCase);
+  const excerpt = snapshot ? snapshot.title || getEvidenceText(snapshot) : '';
   return (
     <Card onPress={() => router.push(`/moderation/${moderationCase.id}`)}>
       <Row gap={12} padding={12}>

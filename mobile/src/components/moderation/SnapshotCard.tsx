@@ -2,6 +2,7 @@ import type { ModerationCase, TargetSnapshot } from '@cortile/domain';
 import { useTranslation } from 'react-i18next';
 import { useEvidenceUrls } from '../../hooks/moderation/useCases';
 import { formatCents } from '../../utils/format';
+import { getEvidenceText } from '../../utils/moderation/caseText';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { SectionCard } from '../ui/SectionCard';
@@ -12,7 +13,8 @@ type Props = Readonly<{ moderationCase: ModerationCase; snapshot: TargetSnapshot
 export function SnapshotCard({ moderationCase, snapshot }: Props) {
   const { t } = useTranslation();
   const urlsByKey = useEvidenceUrls(moderationCase);
-  const { title, text, priceCents, mediaKeys, contextMessages } = snapshot;
+  const { title, priceCents, mediaKeys, contextMessages } = snapshot;
+  const text = getEvidenceText(snapshot);
   const isLatest = snapshot === moderationCase.snapshots[0];
   return (
     <SectionCard
@@ -25,7 +27,7 @@ export function SnapshotCard({ moderationCase, snapshot }: Props) {
             {t(message.isFromOwner ? 'moderation.case.reportedUser' : 'moderation.case.reporter')}
           </AppText>
           <AppText variant="detail" color="textMuted" selectable>
-            {message.text || t('moderation.case.attachment')}
+            {getEvidenceText(message) || t('moderation.case.attachment')}
           </AppText>
         </Column>
       ))}

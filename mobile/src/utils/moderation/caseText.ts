@@ -1,5 +1,13 @@
-import { listReasonCounts, REPORT_REASONS, type ModerationCase } from '@cortile/domain';
+import { listReasonCounts, REPORT_REASONS } from '@cortile/domain';
+import type { EvidenceText, ModerationCase } from '@cortile/domain';
 import { i18n } from '../../locales/i18n';
+import { getPreviewText } from '../chat/messageText';
+
+/** Empty for content that is only an attachment. */
+export function getEvidenceText(evidence: EvidenceText): string {
+  if (evidence.presetId) return getPreviewText({ ...evidence, type: 'preset' });
+  return evidence.decision ? getPreviewText({ ...evidence, type: 'response' }) : evidence.text;
+}
 
 export function getReasonOptions() {
   return REPORT_REASONS.map((value) => ({ value, label: i18n.t(`moderation.reasons.${value}`) }));

@@ -4,7 +4,7 @@ import namedAreas from './areas.json';
 /** `name` is null for each city's "Other area", which the app translates. */
 export type Area = { id: string; name: string | null; city: City; nearUniversityIds: string[] };
 
-export const AREAS: readonly Area[] = [
+const AREAS: readonly Area[] = [
   ...(namedAreas as Area[]),
   ...CITIES.map((city) => ({ id: `${city}-other`, name: null, city, nearUniversityIds: [] })),
 ];

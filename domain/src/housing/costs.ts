@@ -1,7 +1,7 @@
 import type { ListingContent } from './listing';
 
 /** The cap of Law 392/1978, article 11. It counts rent alone, without bills or fees. */
-export const MAX_DEPOSIT_MONTHS = 3;
+const MAX_DEPOSIT_MONTHS = 3;
 
 /** Unless `isComplete`, a part is unknown and `amount` is only a lower bound. */
 export type CostTotal = { amount: number; isComplete: boolean };

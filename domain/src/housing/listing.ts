@@ -27,7 +27,7 @@ export const LISTING_LIMITS = {
 } as const;
 
 /** Stands for a missing `availableTo`, because a range query skips documents without a value. */
-export const OPEN_ENDED_DATE: CalendarDate = '9999-12-31';
+const OPEN_ENDED_DATE: CalendarDate = '9999-12-31';
 
 const listingContentSchema = v.strictObject({
   type: v.picklist(LISTING_TYPES),

@@ -1,6 +1,6 @@
 import type { ListingContent } from './listing';
 
-export const MIN_RENT_SAMPLE_SIZE = 8;
+const MIN_RENT_SAMPLE_SIZE = 8;
 
 // Bins are fractions of the median, so that an outlier cannot stretch the axis. The median is in
 // the middle bin, and the first and last bins are open-ended.

@@ -17,15 +17,7 @@ const PROJECT_ID = `demo-rules-${process.env.JEST_WORKER_ID}`;
 const ADMIN_TOKEN = 'owner';
 
 /** Each name is also that caller's uid. `newcomer` is signed in but has no user document. */
-export const CALLERS = [
-  'signedOut',
-  'newcomer',
-  'owner',
-  'stranger',
-  'moderator',
-  'suspended',
-  'deleted',
-];
+const CALLERS = ['signedOut', 'newcomer', 'owner', 'stranger', 'moderator', 'suspended', 'deleted'];
 export const ACTIVE_CALLERS = ['owner', 'stranger', 'moderator'];
 
 /** Resolves to whether the rules allowed `request`. Any other failure is rethrown. */

@@ -17,7 +17,7 @@ import { loadSignedInScreens } from '../lazyScreens';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { userId, deepLinkPath } = useSessionStore();
+  const userId = useSessionStore((state) => state.userId);
   const { flow, WelcomeAccessory } = useSignIn();
 
   // The rest of the app downloads while the user looks for the e-mail.
@@ -25,7 +25,7 @@ export function WelcomeScreen() {
     if (flow.sentToEmail) void loadSignedInScreens();
   }, [flow.sentToEmail]);
 
-  if (userId) return <Redirect href={deepLinkPath ?? '/'} />;
+  if (userId) return <Redirect href="/" />;
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

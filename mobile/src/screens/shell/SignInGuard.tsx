@@ -1,34 +1,25 @@
-import { Redirect, useNavigation, usePathname } from 'expo-router';
-import { findFocusedRoute } from 'expo-router/react-navigation';
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { rememberDeepLink, useSessionStore } from '../../stores/sessionStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { WelcomeScreen } from '../auth/WelcomeScreen';
 import { loadSignedInScreens, useLazyScreensStore } from '../lazyScreens';
 import { StartupScreen } from './StartupScreen';
 
 /**
- * Android delivers the link that starts the app asynchronously. `usePathname` then reports `/`
- * until the link's screen renders, while the navigation state already holds the link's path.
+ * Welcome renders in place of the route, so a deep link survives sign-in. Sign-out leaves the route,
+ * so the next account does not start on the previous one's screen.
  */
-function useRequestedPath(): string {
-  const pathname = usePathname();
-  const state = useNavigation().getState();
-  const linkPath = state && findFocusedRoute(state)?.path;
-  return pathname === '/' && linkPath ? linkPath.replace(/^\/*/, '/') : pathname;
-}
-
 export function SignInGuard() {
   const userId = useSessionStore((state) => state.userId);
   const { screens, error } = useLazyScreensStore();
-  const requestedPath = useRequestedPath();
-  // Only a path opened while signed out is a deep link; the path at sign-out is not.
-  const [deepLinkPath] = useState(userId ? null : requestedPath);
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (userId && !wasSignedIn) setWasSignedIn(true);
 
-  useEffect(() => rememberDeepLink(deepLinkPath), [deepLinkPath]);
   useEffect(() => {
     if (userId) void loadSignedInScreens();
   }, [userId]);
 
-  if (!userId) return <Redirect href="/welcome" />;
+  if (!userId) return wasSignedIn ? <Redirect href="/welcome" /> : <WelcomeScreen />;
   if (!screens) return <StartupScreen error={error} onRetry={loadSignedInScreens} />;
   return <screens.SignedInLayout key={userId} />;
 }

@@ -1,14 +1,14 @@
 import type { Locale } from '@cortile/domain';
-import { useLocales } from 'expo-localization';
 import { useColorScheme } from 'react-native';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import type { ColorScheme } from '../styles/theme';
+import { useDeviceLanguage } from './useDeviceLanguage';
 
 export function useLocale(): Locale {
   const language = usePreferencesStore((state) => state.language);
-  const [deviceLocale] = useLocales();
+  const deviceLanguage = useDeviceLanguage();
   if (language !== 'system') return language;
-  return deviceLocale.languageCode === 'it' ? 'it' : 'en';
+  return deviceLanguage === 'it' ? 'it' : 'en';
 }
 
 export function useColorSchemePreference(): ColorScheme {

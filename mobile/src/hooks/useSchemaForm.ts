@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
@@ -10,9 +10,8 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   { shouldFocusError = true } = {},
 ) {
   const form = useForm<Values, unknown, Output>({
-    resolver: valibotResolver(schema),
-    // Otherwise the resolver skips the cross-field checks while any one field is invalid.
-    criteriaMode: 'all',
+    // `valibotResolver` would add valibot's CommonJS build to the phone bundles as a second copy.
+    resolver: standardSchemaResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
     shouldFocusError,
   });

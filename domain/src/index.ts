@@ -1,3 +1,5 @@
+// Metro bundles and evaluates all of these, so the app's signed-out code imports single features,
+// such as `@cortile/domain/auth`, which package.json lists.
 export * from './account';
 export * from './auth';
 export * from './callables';

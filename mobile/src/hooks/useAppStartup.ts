@@ -1,10 +1,10 @@
 import { Gabarito_400Regular } from '@expo-google-fonts/gabarito/400Regular';
 import { Gabarito_700Bold } from '@expo-google-fonts/gabarito/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts } from 'expo-font';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { i18n } from '../locales/i18n';
+import { i18n } from '../locales/signedOutI18n';
 import { observeUserId } from '../services/auth/authService';
 import { clearAccountStorage } from '../storage/accountStorage';
 import { clearLocalFiles } from '../storage/media/localFiles';
@@ -23,8 +23,8 @@ function handleUserChange(userId: string | null): void {
 export function useAppStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({
-    [FONTS.regular]: Gabarito_400Regular,
-    [FONTS.bold]: Gabarito_700Bold,
+    [FONTS.regular]: { uri: Gabarito_400Regular, display: FontDisplay.SWAP },
+    [FONTS.bold]: { uri: Gabarito_700Bold, display: FontDisplay.SWAP },
     ...Ionicons.font,
   });
   const locale = useLocale();

@@ -1,14 +1,8 @@
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { it } from './it';
+import { i18n } from './signedOutI18n';
 
-export const i18n = createInstance();
+i18n.addResourceBundle('en', 'translation', en);
+i18n.addResourceBundle('it', 'translation', it);
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation: en }, it: { translation: it } },
-  initAsync: false,
-  // Values are rendered as text nodes, never as HTML.
-  interpolation: { escapeValue: false },
-});
+export { i18n };

@@ -1,3 +1,5 @@
+import '../locales/i18n';
+
 export * from './account';
 export * from './chat';
 export * from './feed';

@@ -1,9 +1,9 @@
+import { emailSchema } from '@cortile/domain/auth';
 import {
-  emailSchema,
   httpsUrlSettingSchema,
   parseSettings,
   requiredSettingSchema,
-} from '@cortile/domain';
+} from '@cortile/domain/common';
 import * as v from 'valibot';
 import type { AppDependencies } from './dependencies';
 import { createFirebaseClient } from './firebase/client';

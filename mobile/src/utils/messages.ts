@@ -1,5 +1,5 @@
-import { decodeIssue } from '@cortile/domain';
-import { i18n } from '../locales/i18n';
+import { decodeIssue } from '@cortile/domain/common';
+import { i18n } from '../locales/signedOutI18n';
 import { toAppError } from './toAppError';
 
 function formatDelay(seconds: number): string {

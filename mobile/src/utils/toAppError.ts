@@ -1,4 +1,4 @@
-import { AppError, ERROR_CODES, type ErrorCode, type ErrorDetails } from '@cortile/domain';
+import { AppError, ERROR_CODES, type ErrorCode, type ErrorDetails } from '@cortile/domain/common';
 
 const CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
   'auth/network-request-failed': 'unavailable',

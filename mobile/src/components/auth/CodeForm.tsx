@@ -1,4 +1,4 @@
-import { codeSchema } from '@cortile/domain';
+import { codeSchema } from '@cortile/domain/auth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';

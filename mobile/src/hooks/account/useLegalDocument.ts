@@ -1,12 +1,8 @@
-import {
-  CODE_LIFETIME_MS,
-  DAY_MS,
-  MINUTE_MS,
-  NOTIFICATION_RETENTION_DAYS,
-  OFFER_LIFETIME_MS,
-  SIGN_UP_RETENTION_DAYS,
-  UNUSED_UPLOAD_LIFETIME_MS,
-} from '@cortile/domain';
+import { CODE_LIFETIME_MS, SIGN_UP_RETENTION_DAYS } from '@cortile/domain/auth';
+import { DAY_MS, MINUTE_MS } from '@cortile/domain/common';
+import { OFFER_LIFETIME_MS } from '@cortile/domain/market';
+import { UNUSED_UPLOAD_LIFETIME_MS } from '@cortile/domain/media';
+import { NOTIFICATION_RETENTION_DAYS } from '@cortile/domain/notifications';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type {

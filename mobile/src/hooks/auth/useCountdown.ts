@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cortile/domain';
+import { SECOND_MS } from '@cortile/domain/common';
 import { useEffect, useState } from 'react';
 
 /** Derives from a deadline, because timers pause while the user is in their mail app. */

@@ -1,4 +1,5 @@
-import { CODE_RESEND_INTERVAL_MS, codeSchema, SECOND_MS } from '@cortile/domain';
+import { CODE_RESEND_INTERVAL_MS, codeSchema } from '@cortile/domain/auth';
+import { SECOND_MS } from '@cortile/domain/common';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { getErrorMessage, getIssueMessage } from '../../utils/messages';

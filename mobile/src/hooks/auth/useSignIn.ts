@@ -1,4 +1,4 @@
-import { emailSchema } from '@cortile/domain';
+import { emailSchema } from '@cortile/domain/auth';
 import { requestSignInCode, signInWithCode } from '../../services/auth/authService';
 import { getDependencies } from '../../services/dependencies';
 import { useLocale } from '../usePreferences';

@@ -1,4 +1,4 @@
-import { unsubscribeLinkSchema } from '@cortile/domain';
+import { unsubscribeLinkSchema } from '@cortile/domain/notifications';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import * as v from 'valibot';

@@ -1,22 +1,17 @@
-import { account } from './account';
-import { auth } from './auth';
 import { chat } from './chat';
-import { core } from './core';
 import { feed } from './feed';
 import { housing } from './housing';
 import { hub } from './hub';
 import { market } from './market';
 import { media } from './media';
 import { moderation } from './moderation';
-import { notifications } from './notifications';
 import { profile } from './profile';
 import { saved } from './saved';
 import { scams } from './scams';
+import { signedOutTexts } from './signedOutTexts';
 
 export const it = {
-  ...core,
-  account,
-  auth,
+  ...signedOutTexts,
   chat,
   feed,
   housing,
@@ -24,7 +19,6 @@ export const it = {
   market,
   media,
   moderation,
-  notifications,
   profile,
   saved,
   scams,

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cortile/domain';
+import { SECOND_MS } from '@cortile/domain/common';
 import type { CallableName, CallableRequest, CallableResponse } from '@cortile/domain';
 import { httpsCallable } from 'firebase/functions';
 import { toAppError } from '../../utils/toAppError';

@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '@cortile/domain';
+import { FUNCTIONS_REGION } from '@cortile/domain/common';
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import type { Firestore, FirestoreSettings } from 'firebase/firestore';

@@ -1,4 +1,5 @@
-import { AppError, type MediaStore } from '@cortile/domain';
+import { AppError } from '@cortile/domain/common';
+import type { MediaStore } from '@cortile/domain/media';
 import { callFunction } from '../firebase/callFunction';
 import { putFile } from './putFile';
 

@@ -1,4 +1,5 @@
-import { AppError, type MediaFile } from '@cortile/domain';
+import { AppError } from '@cortile/domain/common';
+import type { MediaFile } from '@cortile/domain/media';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 

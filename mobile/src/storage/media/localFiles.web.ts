@@ -1,4 +1,5 @@
-import { AppError, type MediaFile } from '@cortile/domain';
+import { AppError } from '@cortile/domain/common';
+import type { MediaFile } from '@cortile/domain/media';
 import { clear, createStore, del, get, set } from 'idb-keyval';
 
 const store = createStore('cortile', 'attachments');

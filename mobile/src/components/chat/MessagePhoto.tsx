@@ -3,7 +3,6 @@ import { useStyles } from '../../styles/chat/MessageBody.styles';
 import type { AttachmentSource } from '../../types/chat';
 import { DraftPhotoImage } from '../media/DraftPhotoImage';
 import { MediaImage } from '../media/MediaImage';
-import { CachedThumbnail } from './CachedThumbnail';
 
 /** Key it by message. The device's copy stays underneath, for as long as the URL is not signed. */
 export function MessagePhoto({ source }: Readonly<{ source: AttachmentSource }>) {
@@ -14,7 +13,6 @@ export function MessagePhoto({ source }: Readonly<{ source: AttachmentSource }>)
       {localId !== null && (
         <DraftPhotoImage photo={{ source: 'local', id: localId, url: null }} style={styles.photo} />
       )}
-      {localId === null && 'mediaUrl' in source && <CachedThumbnail url={source.mediaUrl} />}
       {'mediaUrl' in source && <MediaImage url={source.mediaUrl} style={styles.photo} />}
     </>
   );

@@ -44,13 +44,14 @@ test('a thread opens at the newest message, pages back, copies text and keeps it
   // The oldest of the 30 recent messages stays on screen when the older page is put above it.
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, -5000);
-  await expect(getButton(page, 'Earlier messages')).toBeHidden();
+  await expect(getMessage(page, 'Number 14.')).toBeAttached();
   await expect(getMessage(page, 'Number 15.')).toBeInViewport();
   await expect(getMessage(page, 'Number 0.')).not.toBeInViewport();
   await expect(async () => {
     await page.mouse.wheel(0, -600);
     await expect(getMessage(page, 'Number 0.')).toBeInViewport({ timeout: 250 });
   }).toPass({ intervals: [0] });
+  await expect(getButton(page, 'Earlier messages')).toBeHidden();
   expect(olderPageCount).toBeGreaterThan(0);
   await sendText(page, 'Got them all');
   await expect(getMessage(page, 'Got them all')).toBeInViewport();

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBatchedHistory } from '../../hooks/chat/useBatchedHistory';
 import { useEndAnchor } from '../../hooks/chat/useEndAnchor';
 import { useStyles } from '../../styles/chat/MessageList.styles';
 import type { ThreadRow } from '../../types/chat';
@@ -28,6 +29,7 @@ const MemoizedBubble = memo(
 export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> }>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const list = useBatchedHistory(thread);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [selection, setSelection] = useState<MessageSelection>();
   const selectedMessage = selection && thread.data?.find(({ id }) => id === selection.messageId);
@@ -61,24 +63,24 @@ export function MessageList({ thread }: Readonly<{ thread: ListState<ThreadRow> 
     <Column grow onLayout={handleLayout}>
       <FlashList
         ref={listRef}
-        data={thread.data}
+        data={list.data}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onScroll={handleScroll}
-        onStartReached={thread.fetchNextPage}
+        onStartReached={list.fetchNextPage}
         onStartReachedThreshold={0.3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            {thread.hasNextPage && (
+            {list.hasNextPage && (
               <Button
                 variant="text"
                 label={t('chat.loadEarlier')}
-                isLoading={thread.isFetchingNextPage}
-                onPress={thread.fetchNextPage}
+                isLoading={list.isFetchingNextPage}
+                onPress={list.fetchNextPage}
               />
             )}
           </View>

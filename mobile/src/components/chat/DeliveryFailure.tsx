@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeliveryActions } from '../../hooks/chat/useMessageActions';
-import type { ThreadMessage } from '../../types/chat';
+import { useMessageActions } from '../../hooks/chat/useMessageActions';
+import type { DeliveryFailure as Failure, ThreadMessage } from '../../types/chat';
 import { getFailureMessage } from '../../utils/chat/messageText';
 import { Notice } from '../ui/Notice';
 
-export function DeliveryFailure({ message }: Readonly<{ message: ThreadMessage }>) {
+type Props = Readonly<{ message: ThreadMessage; failure: Failure }>;
+
+export function DeliveryFailure({ message, failure }: Props) {
   const { t } = useTranslation();
-  const actions = useDeliveryActions(message);
-  if (!message.failure) return null;
+  const actions = useMessageActions(message, ['retry', 'discard']);
   return (
     <View role="alert">
       <Notice
         icon="alert-circle"
         title={t('chat.notSent')}
-        message={getFailureMessage(message.failure)}
+        message={getFailureMessage(failure)}
         actions={actions}
       />
     </View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { useStyles } from '../../styles/chat/MessageBubble.styles';
 import type { ThreadMessage } from '../../types/chat';
+import { listActionNames } from '../../utils/chat/messageActions';
 import { formatMessageStatus, getTypedText } from '../../utils/chat/messageText';
 import { toReportTarget } from '../../utils/chat/reportTarget';
 import { ScamWarning } from '../scams/ScamWarning';
@@ -19,7 +19,7 @@ type Props = Readonly<{ message: ThreadMessage; onSelect: (selection: MessageSel
 export function MessageBubble({ message, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasMenu = useMessageActions(message).length > 0;
+  const hasMenu = listActionNames(message).length > 0;
   const isOwn = message.status !== 'received';
   const receivedText = isOwn ? null : getTypedText(message.content);
   const handleOpenMenu = hasMenu
@@ -57,7 +57,7 @@ export function MessageBubble({ message, onSelect }: Props) {
         </Pressable>
         {handleOpenMenu && <MessageMenuButton onPress={handleOpenMenu} />}
       </View>
-      <DeliveryFailure message={message} />
+      {message.failure && <DeliveryFailure message={message} failure={message.failure} />}
       {!!receivedText && <ScamWarning text={receivedText} target={toReportTarget(message)} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import type { ThreadMessage } from '../../types/chat';
+import { listActionNames } from '../../utils/chat/messageActions';
 import { PhotoViewer } from '../media/PhotoViewer';
 import { ActionSheet } from '../ui/ActionSheet';
 import { VideoViewer } from './VideoViewer';
@@ -16,7 +17,7 @@ type Props = Readonly<{
 /** A message's menu or full-screen viewer. It is outside the list, whose cells are recycled. */
 export function MessageOverlay({ message, view, onClose }: Props) {
   const { t } = useTranslation();
-  const actions = useMessageActions(message);
+  const actions = useMessageActions(message, listActionNames(message));
   const { content } = message;
   if (view === 'menu') {
     // An attachment loses Discard, its only action, if it is sent while its menu is open.

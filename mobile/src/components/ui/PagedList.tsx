@@ -30,6 +30,9 @@ type Props<Row> = Readonly<{
 // Rows added at the top by a refresh must come into view, not stay above it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// FlashList's default on phones. With its web default of 500, a new page renders eight cards at once.
+const DRAW_DISTANCE = 250;
+
 const getRowKey = (row: { id: string }) => row.id;
 
 export function PagedList<Row extends { id: string }>(props: Props<Row>) {
@@ -71,6 +74,7 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
         renderItem={renderItem}
         keyExtractor={getRowKey}
         numColumns={gridColumnCount ? gridColumnCount + extraColumnCount : 1}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

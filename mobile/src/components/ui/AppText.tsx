@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, useTheme, type ColorName } from '../../styles/theme';
+import type { ColorName, TYPOGRAPHY } from '../../styles/theme';
+import { styles, useColorStyles } from '../../styles/ui/AppText.styles';
 
 type Props = Readonly<
   TextProps & {
@@ -11,12 +12,12 @@ type Props = Readonly<
 >;
 
 export function AppText({ variant = 'body', color = 'text', align, grow, style, ...props }: Props) {
-  const { colors } = useTheme();
-  const layout = grow ? { flex: 1 } : { flexShrink: 1 };
+  const colorStyles = useColorStyles();
+  const layout = grow ? styles.grow : styles.shrink;
   return (
     <Text
       {...props}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, layout, style]}
+      style={[styles[variant], colorStyles[color], align && styles[align], layout, style]}
     />
   );
 }

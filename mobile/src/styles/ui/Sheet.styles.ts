@@ -27,5 +27,7 @@ export const useStyles = createStyles(({ colors, insets }) => ({
     paddingHorizontal: GUTTER,
     paddingBottom: GUTTER + insets.bottom,
     backgroundColor: colors.primary,
+    // At a fractional sheet height, a pixel row of the content would show below the footer.
+    boxShadow: `0 1px 0 ${colors.primary}`,
   },
 }));

@@ -8,7 +8,14 @@ import { getOutputDirectory } from './buildOutput';
 import { findFiles, listCaptures, readText } from './files';
 
 const MAX_INITIAL_KILOBYTES = 600;
-const DEFERRED_PACKAGES = ['@firebase/firestore', 'react-native-paper', 'react-native-reanimated'];
+// Parts of source paths. The last two would bring in all of `domain` and every feature's texts.
+const DEFERRED_MODULES = [
+  'node_modules/@firebase/firestore/',
+  'node_modules/react-native-paper/',
+  'node_modules/react-native-reanimated/',
+  'domain/src/index.ts',
+  'locales/i18n.ts',
+];
 
 const DEV_SOURCE_PATTERN = /^(\.\.\/|\/)*dev\/|@cortile\/dev\//;
 // Catches a value that was copied out of dev/ instead of imported.
@@ -27,11 +34,9 @@ function listAppBundles(platform: string): string[] {
   return files;
 }
 
-function listDeferredPackages(bundleFiles: string[]): string[] {
+function listDeferredModules(bundleFiles: string[]): string[] {
   const sources = bundleFiles.flatMap(listSources);
-  return DEFERRED_PACKAGES.filter((name) =>
-    sources.some((source) => source.includes(`node_modules/${name}/`)),
-  );
+  return DEFERRED_MODULES.filter((name) => sources.some((source) => source.includes(name)));
 }
 
 export function checkReleaseSources(): string {
@@ -62,13 +67,13 @@ export function checkInitialScripts(): string {
     files.flatMap(listSources).some((source) => source.endsWith('/WelcomeScreen.tsx')),
     'The scripts of index.html do not contain WelcomeScreen.',
   );
-  // Otherwise a renamed package would pass the next assertion by never matching.
-  assert.deepEqual(listDeferredPackages(listAppBundles('web')), DEFERRED_PACKAGES);
-  assertEmpty(listDeferredPackages(files), 'These packages load before Welcome');
+  // Otherwise a renamed module would pass the next assertion by never matching.
+  assert.deepEqual(listDeferredModules(listAppBundles('web')), DEFERRED_MODULES);
+  assertEmpty(listDeferredModules(files), 'These modules load before Welcome');
 
   const byteCount = files.reduce((sum, file) => sum + gzipSync(readText(file)).length, 0);
   const kilobytes = Math.ceil(byteCount / 1000);
   const summary = `The JavaScript before Welcome is ${kilobytes} KB gzipped (limit ${MAX_INITIAL_KILOBYTES})`;
   assert(kilobytes <= MAX_INITIAL_KILOBYTES, `${summary}.`);
-  return `${summary}, without ${DEFERRED_PACKAGES.join(', ')}.`;
+  return `${summary}, without ${DEFERRED_MODULES.join(', ')}.`;
 }

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@cortile/domain';
 import type { Page, PageCursor } from '../types/data';
 
-export const MAX_FETCHES_PER_PAGE = 5;
+const MAX_FETCHES_PER_PAGE = 5;
 
 /**
  * Fetches on until `PAGE_SIZE` rows pass `isShown`, or `MAX_FETCHES_PER_PAGE` is reached. Rows that

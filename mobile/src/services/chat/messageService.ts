@@ -7,7 +7,7 @@ import { runLimitedWrite } from '../firebase/limitedWrite';
 import { fetchPage, fetchRecord, observeFirstPage } from '../firebase/queries';
 
 /** More than fills a tablet, so that opening a thread does not also fetch an older page. */
-export const RECENT_MESSAGE_COUNT = 30;
+const RECENT_MESSAGE_COUNT = 30;
 
 function buildThreadQuery(conversationId: string) {
   const messages = getCollectionReference('conversations', conversationId, 'messages');

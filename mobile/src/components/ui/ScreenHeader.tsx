@@ -4,14 +4,14 @@ import { BackButton } from './BackButton';
 import { Row } from './Flex';
 import { HeaderBar } from './HeaderBar';
 
-type Props = Readonly<{
+export type HeaderProps = Readonly<{
   title: string;
   actions?: ReactNode;
   isWide?: boolean;
   children?: ReactNode;
 }>;
 
-export function ScreenHeader({ title, actions, isWide, children }: Props) {
+export function ScreenHeader({ title, actions, isWide, children }: HeaderProps) {
   return (
     <HeaderBar isWide={isWide}>
       <Row gap={12}>
